@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getToneColors, getToneTextColor, type Tone } from '../../theme/palettes';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radii, sizes } from '../../theme/tokens';
+import { Icon, type IconName } from './Icon';
+
+export function IconTile({ icon, tone = 'accent' }: { icon: IconName; tone?: Tone }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.tile, { backgroundColor: getToneColors(colors, tone).tint }]}>
+      <Icon name={icon} color={getToneTextColor(tone)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: sizes.iconTile,
+    height: sizes.iconTile,
+    borderRadius: radii.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

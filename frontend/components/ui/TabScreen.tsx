@@ -1,0 +1,65 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../theme/ThemeProvider';
+import { sizes, spacing } from '../../theme/tokens';
+import { PullToRefresh } from './PullToRefresh';
+import { Text } from './Text';
+import { useTabBarClearance } from './useTabBarClearance';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  accessory?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** False for a screen with its own list, which then applies the gutter and the clearance. */
+  isScrollable?: boolean;
+}
+
+export function TabScreen({ title, accessory, onRefresh, isScrollable = true, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const tabBarClearance = useTabBarClearance();
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.header}>
+        <Text role="heading" variant="largeTitle" style={styles.title}>
+          {title}
+        </Text>
+        {accessory}
+      </View>
+      {isScrollable ? (
+        <ScrollView
+          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          contentContainerStyle={[styles.content, { paddingBottom: tabBarClearance }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget + 2 * spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  title: { flexGrow: 1, paddingStart: spacing.xs },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+}));
