@@ -1,26 +1,21 @@
-import { useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '../../theme/ThemeProvider';
 
-interface Props extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
-  onRefresh: () => Promise<unknown>;
+export interface Refresh {
+  refresh: () => void;
+  isRefreshing: boolean;
 }
 
-/** Spins only for the user's own pull; on iOS, a background refetch would shift the content. */
-export function PullToRefresh({ onRefresh, ...props }: Props) {
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+type Props = Refresh & Omit<RefreshControlProps, 'refreshing' | 'onRefresh'>;
 
-  function startRefresh() {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  }
+export function PullToRefresh({ refresh, isRefreshing, ...props }: Props) {
+  const { colors } = useTheme();
 
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={startRefresh}
+      onRefresh={refresh}
       tintColor={colors.textSecondary}
       {...props}
     />

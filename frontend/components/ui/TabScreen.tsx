@@ -4,19 +4,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { sizes, spacing } from '../../theme/tokens';
-import { PullToRefresh } from './PullToRefresh';
+import { PullToRefresh, type Refresh } from './PullToRefresh';
 import { Text } from './Text';
 import { useTabBarClearance } from './useTabBarClearance';
 
 interface Props extends PropsWithChildren {
   title: string;
   accessory?: ReactNode;
-  onRefresh?: () => Promise<unknown>;
+  pullToRefresh?: Refresh;
   /** False for a screen with its own list, which then applies the gutter and the clearance. */
   isScrollable?: boolean;
 }
 
-export function TabScreen({ title, accessory, onRefresh, isScrollable = true, children }: Props) {
+export function TabScreen({
+  title,
+  accessory,
+  pullToRefresh,
+  isScrollable = true,
+  children,
+}: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
@@ -31,7 +37,7 @@ export function TabScreen({ title, accessory, onRefresh, isScrollable = true, ch
       </View>
       {isScrollable ? (
         <ScrollView
-          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          refreshControl={pullToRefresh && <PullToRefresh {...pullToRefresh} />}
           contentContainerStyle={[styles.content, { paddingBottom: tabBarClearance }]}
         >
           {children}
