@@ -1,0 +1,63 @@
+import { getElement, setVisible } from './dom';
+import { getNote, initializeNoteField, setNote } from './noteField';
+import { getPhoto, initializePhotoField, removePhoto } from './photoField';
+import { pollReply } from './replyPolling';
+import { sendRing } from './ringApi';
+import { isRingButtonReady, setRingButtonState, startCountdown } from './ringButton';
+import { setNotice, showFormView, showInactiveView, showReply, showSentView } from './views';
+
+async function submitRing(): Promise<void> {
+  if (!isRingButtonReady()) return;
+  setRingButtonState('sending');
+  setNotice(null);
+  setVisible('ring-without-photo', false);
+
+  const { isChosen: isPhotoChosen, photo } = await getPhoto();
+  const note = getNote();
+  const outcome = await sendRing({ note, photo });
+  setRingButtonState('ready');
+
+  switch (outcome.kind) {
+    case 'sent':
+      // Text typed during the request was not sent, so it stays for the next ring.
+      if (getNote() === note) setNote('');
+      removePhoto();
+      setNotice(null);
+      showSentView({
+        isNoteOmitted: note !== '' && !outcome.receipt.noteAccepted,
+        isPhotoOmitted: isPhotoChosen && !outcome.receipt.photoAccepted,
+      });
+      pollReply(outcome.receipt.eventId, showReply);
+      break;
+    case 'wait':
+      setNotice('wait');
+      startCountdown(outcome.retryAfterSeconds, () => setNotice(null));
+      break;
+    case 'failed':
+      setNotice('failed');
+      setVisible('ring-without-photo', photo !== null);
+      break;
+    case 'inactive':
+      showInactiveView();
+  }
+}
+
+export function initializeRingForm(): void {
+  initializeNoteField();
+  initializePhotoField();
+  setVisible('chips', true);
+
+  getElement('form-view').addEventListener('submit', (event) => {
+    event.preventDefault();
+    void submitRing();
+  });
+  getElement('ring-without-photo').addEventListener('click', () => {
+    removePhoto();
+    getElement('ring').focus();
+    void submitRing();
+  });
+  getElement('ring-again').addEventListener('submit', (event) => {
+    event.preventDefault();
+    showFormView();
+  });
+}

@@ -1,0 +1,97 @@
+import formBody from '@fastify/formbody';
+import { ERROR_STATUSES } from '@dingdot/contract/errors';
+import { ringBodySchema } from '@dingdot/contract/schemas/rings';
+import { cleanNote } from '@dingdot/contract/text';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import { ApiError, RateLimitError } from '../core/apiError';
+import { toApiError } from '../core/errorHandler';
+import type { RingService } from '../rings/ringService';
+import type { SendPage } from './pageSender';
+import { createVisitorPageData, pageQuerySchema, type VisitorPageState } from './visitorPage';
+
+type PageRequest = FastifyRequest<{ Params: { token: string } }>;
+
+interface VisitorRouteOptions {
+  ringService: RingService;
+  sendPage: SendPage;
+}
+
+function readNote(request: FastifyRequest): string {
+  return ringBodySchema.safeParse(request.body).data?.note ?? '';
+}
+
+/** The redirect keeps a reload of the result from ringing again. */
+function redirectToResult(request: PageRequest, reply: FastifyReply, query: URLSearchParams) {
+  const { lang } = pageQuerySchema.parse(request.query);
+  if (lang) query.set('lang', lang);
+  return reply.redirect(`/r/${request.params.token}?${query.toString()}`, 303);
+}
+
+export async function visitorRoutes(
+  app: FastifyInstance,
+  { ringService, sendPage }: VisitorRouteOptions,
+) {
+  function sendVisitorPage(reply: FastifyReply, state: VisitorPageState) {
+    return sendPage(reply, 'visitor', createVisitorPageData(reply.request, state));
+  }
+
+  async function getDoorbell(token: string) {
+    const doorbell = await ringService.findDoorbell(token);
+    if (!doorbell) throw new ApiError('not_active');
+    return doorbell;
+  }
+
+  async function showPage(request: PageRequest, reply: FastifyReply) {
+    const doorbell = await getDoorbell(request.params.token);
+    const { result, omitted } = pageQuerySchema.parse(request.query);
+    return result === 'sent'
+      ? sendVisitorPage(reply, { view: 'sent', doorbell, isNoteOmitted: omitted === 'note' })
+      : sendVisitorPage(reply, { view: 'form', doorbell, notice: result });
+  }
+
+  async function submitForm(request: PageRequest, reply: FastifyReply) {
+    const { token } = request.params;
+    const note = readNote(request);
+    const hasNote = cleanNote(note) !== null;
+    try {
+      const { noteAccepted } = await ringService.ring({ token, note });
+      const query = new URLSearchParams({ result: 'sent' });
+      if (hasNote && !noteAccepted) query.set('omitted', 'note');
+      return await redirectToResult(request, reply, query);
+    } catch (error) {
+      if (!(error instanceof RateLimitError)) throw error;
+      if (!hasNote)
+        return redirectToResult(request, reply, new URLSearchParams({ result: 'wait' }));
+
+      // A redirect would discard the note, or expose it in the URL.
+      const doorbell = await getDoorbell(token);
+      reply.code(ERROR_STATUSES.rate_limited).header('retry-after', error.retryAfterSeconds);
+      return sendVisitorPage(reply, { view: 'form', doorbell, notice: 'wait', note });
+    }
+  }
+
+  app.setErrorHandler((error, request, reply) => {
+    const apiError = toApiError(error);
+    const status = ERROR_STATUSES[apiError.code];
+    if (status >= 500) request.log.error({ err: error }, 'Page request failed');
+
+    reply.code(status);
+    if (apiError.code === 'not_active') return sendVisitorPage(reply, { view: 'inactive' });
+    if (request.method !== 'POST') return sendVisitorPage(reply, { view: 'unavailable' });
+    const note = readNote(request);
+    return sendVisitorPage(reply, { view: 'form', doorbell: null, notice: 'failed', note });
+  });
+
+  await app.register(formBody);
+
+  for (const url of ['/r/:token', '/r/:token/']) {
+    app.get(url, showPage);
+    app.post(url, submitForm);
+  }
+  for (const url of ['/r', '/r/*']) {
+    app.get(url, () => {
+      throw new ApiError('not_active');
+    });
+  }
+}
