@@ -84,6 +84,11 @@ export default defineConfig(
     },
   },
   {
+    // Stand-ins implement asynchronous interfaces with synchronous code.
+    files: ['dev/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  {
     files: [...TEST_FILES, '*.mts'],
     extends: [typescript.configs.disableTypeChecked],
     plugins: { '@typescript-eslint': typescript.plugin },

@@ -1,0 +1,55 @@
+import { and, desc, eq, getTableColumns, notExists } from 'drizzle-orm';
+
+import type { Database } from '../core/database';
+import { ownerSubscriptions, subscriptions } from '../core/schema';
+import type { SubscriptionRepository } from './subscriptionRepository';
+
+export function createPostgresSubscriptionRepository(database: Database): SubscriptionRepository {
+  function selectLinks(subscriptionId: string) {
+    return database
+      .select()
+      .from(ownerSubscriptions)
+      .where(eq(ownerSubscriptions.subscriptionId, subscriptionId));
+  }
+
+  return {
+    async find(subscriptionId) {
+      const [record] = await database
+        .select()
+        .from(subscriptions)
+        .where(eq(subscriptions.id, subscriptionId));
+      return record ?? null;
+    },
+
+    listByOwner(ownerId) {
+      return database
+        .select(getTableColumns(subscriptions))
+        .from(subscriptions)
+        .innerJoin(ownerSubscriptions, eq(ownerSubscriptions.subscriptionId, subscriptions.id))
+        .where(eq(ownerSubscriptions.ownerId, ownerId))
+        .orderBy(desc(subscriptions.isEntitled), desc(subscriptions.expiresAt));
+    },
+
+    async listOwnerIds(subscriptionId) {
+      const links = await selectLinks(subscriptionId);
+      return links.map(({ ownerId }) => ownerId);
+    },
+
+    async save(record) {
+      await database
+        .insert(subscriptions)
+        .values(record)
+        .onConflictDoUpdate({ target: subscriptions.id, set: record });
+    },
+
+    async linkOwner(subscriptionId, ownerId) {
+      await database.insert(ownerSubscriptions).values({ subscriptionId, ownerId });
+    },
+
+    async deleteIfUnlinked(subscriptionId) {
+      await database
+        .delete(subscriptions)
+        .where(and(eq(subscriptions.id, subscriptionId), notExists(selectLinks(subscriptionId))));
+    },
+  };
+}
