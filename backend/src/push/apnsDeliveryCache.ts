@@ -8,8 +8,9 @@ import type { PushMessage } from './pushSender';
  * per process: a miss costs one duplicate alert.
  */
 export interface DeliveryCache {
-  getCompletedTokens(message: PushMessage): string[];
-  setCompletedTokens(message: PushMessage, deviceTokens: string[]): void;
+  hasDevice(message: PushMessage, deviceToken: string): boolean;
+  addDevice(message: PushMessage, deviceToken: string): void;
+  deleteMessage(message: PushMessage): void;
 }
 
 const MAX_ENTRY_COUNT = 10_000;
@@ -23,20 +24,28 @@ function getKey({ eventId, ownerRef, body }: PushMessage): string {
 export function createDeliveryCache(clock: Clock): DeliveryCache {
   const entries = new Map<string, { deviceTokens: string[]; expiresAtMs: number }>();
 
+  function getDeviceTokens(message: PushMessage): string[] {
+    const entry = entries.get(getKey(message));
+    return entry && clock.now().getTime() < entry.expiresAtMs ? entry.deviceTokens : [];
+  }
+
   return {
-    getCompletedTokens(message) {
-      const entry = entries.get(getKey(message));
-      return entry && clock.now().getTime() < entry.expiresAtMs ? entry.deviceTokens : [];
+    hasDevice: (message, deviceToken) => getDeviceTokens(message).includes(deviceToken),
+
+    addDevice(message, deviceToken) {
+      entries.set(getKey(message), {
+        deviceTokens: [...getDeviceTokens(message), deviceToken],
+        expiresAtMs: clock.now().getTime() + ENTRY_LIFETIME_MS,
+      });
+      // A Map iterates in insertion order, so this evicts the oldest entries.
+      for (const key of entries.keys()) {
+        if (entries.size <= MAX_ENTRY_COUNT) break;
+        entries.delete(key);
+      }
     },
 
-    setCompletedTokens(message, deviceTokens) {
-      const key = getKey(message);
-      entries.delete(key);
-      if (deviceTokens.length === 0) return;
-
-      entries.set(key, { deviceTokens, expiresAtMs: clock.now().getTime() + ENTRY_LIFETIME_MS });
-      const [oldestKey = key] = entries.keys();
-      if (entries.size > MAX_ENTRY_COUNT) entries.delete(oldestKey);
+    deleteMessage(message) {
+      entries.delete(getKey(message));
     },
   };
 }

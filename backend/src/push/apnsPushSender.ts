@@ -94,31 +94,30 @@ export function createApnsPushSender(options: ApnsPushSenderOptions): ApnsPushSe
   async function sendToOwner(message: PushMessage): Promise<PushResult> {
     const ownerDevices = await devices.listByOwner(message.ownerRef);
     const notification = createNotification(message);
-    const completedTokens = [...deliveryCache.getCompletedTokens(message)];
     const retryDelaysMs: number[] = [];
 
     await Promise.all(
-      ownerDevices
-        .filter(({ deviceToken }) => !completedTokens.includes(deviceToken))
-        .map(async (device) => {
-          const retryDelayMs = await sendToDevice(device, notification);
-          if (retryDelayMs === null) completedTokens.push(device.deviceToken);
-          else retryDelaysMs.push(retryDelayMs);
-        }),
+      ownerDevices.map(async (device) => {
+        if (deliveryCache.hasDevice(message, device.deviceToken)) return;
+        const retryDelayMs = await sendToDevice(device, notification);
+        if (retryDelayMs === null) deliveryCache.addDevice(message, device.deviceToken);
+        else retryDelaysMs.push(retryDelayMs);
+      }),
     );
 
-    const isCompleted = retryDelaysMs.length === 0;
-    deliveryCache.setCompletedTokens(message, isCompleted ? [] : completedTokens);
-    return isCompleted
+    // The shortest delay applies, so that a misconfigured device does not delay a reachable one.
+    return retryDelaysMs.length === 0
       ? { status: 'completed' }
-      : { status: 'retry', minDelayMs: Math.max(...retryDelaysMs) };
+      : { status: 'retry', minDelayMs: Math.min(...retryDelaysMs) };
   }
 
   return {
-    send(message) {
+    async send(message) {
       const sending = limitDuration(sendToOwner(message));
       pendingSends.add(sending);
-      return sending.finally(() => pendingSends.delete(sending));
+      const result = await sending.finally(() => pendingSends.delete(sending));
+      if (result.status === 'completed') deliveryCache.deleteMessage(message);
+      return result;
     },
 
     async close() {
