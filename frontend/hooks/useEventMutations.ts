@@ -1,0 +1,72 @@
+import type { Reply } from '@dingdot/contract/replies';
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+
+import {
+  applyEventChanges,
+  queueReadRequest,
+  type CachedEvent,
+  type EventCache,
+} from '../domain/events';
+import { updateQueryData } from '../services/sync/queryClient';
+import { EVENTS_QUERY_KEY } from '../services/sync/queryKeys';
+import { useAppContainer } from './useAppContainer';
+
+function updateEventCache(queryClient: QueryClient, update: (cache: EventCache) => EventCache) {
+  updateQueryData<EventCache>(queryClient, EVENTS_QUERY_KEY, (cache) => cache && update(cache));
+}
+
+export function removeCachedEvents(
+  queryClient: QueryClient,
+  isDeleted: (event: CachedEvent) => boolean,
+): void {
+  updateEventCache(queryClient, (cache) => ({
+    ...cache,
+    events: cache.events.filter((event) => !isDeleted(event)),
+  }));
+}
+
+/** Works offline: the next sync that succeeds sends the request. */
+export function useMarkRead() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (eventId: string) => {
+      updateEventCache(queryClient, (cache) => queueReadRequest(cache, { eventId }));
+      return Promise.resolve();
+    },
+  });
+}
+
+/** Works offline. It covers only cached events, so a ring that the owner has not seen stays new. */
+export function useMarkAllRead() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (dotId: string | undefined) => {
+      updateEventCache(queryClient, (cache) => {
+        const createdBefore = cache.events[0]?.createdAt;
+        return createdBefore ? queueReadRequest(cache, { createdBefore, dotId }) : cache;
+      });
+      return Promise.resolve();
+    },
+  });
+}
+
+export function useDeleteEvent() {
+  const { ownerApi, queryClient } = useAppContainer();
+  return useMutation({
+    mutationFn: (eventId: string) => ownerApi.deleteEvent(eventId),
+    onSuccess: (_result, eventId) => removeCachedEvents(queryClient, ({ id }) => id === eventId),
+  });
+}
+
+export function useSendReply() {
+  const { ownerApi, queryClient } = useAppContainer();
+  return useMutation({
+    mutationFn: ({ eventId, reply }: { eventId: string; reply: Reply }) =>
+      ownerApi.sendReply(eventId, reply),
+    onSuccess: (event) =>
+      updateEventCache(queryClient, (cache) => ({
+        ...cache,
+        events: applyEventChanges(cache.events, [event]),
+      })),
+  });
+}

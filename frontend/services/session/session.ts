@@ -1,0 +1,165 @@
+import { ApiError, ignoreFailure } from '../api/apiError';
+import type { OwnerApi } from '../api/ownerApi';
+import type { PublicApi } from '../api/publicApi';
+import { deleteAllRecords, getSignedInAccountId, isSignedOutError } from '../cloud/cloudAccount';
+import type { Services } from '../ports';
+import type { EnqueueTask } from '../serialQueue';
+import type { DeviceRecords, Identity } from './deviceRecords';
+import { syncOwnerToken } from './ownerTokenSync';
+import { classifySessionFailure, type SessionState, type SessionStore } from './sessionStore';
+
+interface SessionOptions {
+  services: Pick<Services, 'cloudStore' | 'notificationService'>;
+  store: SessionStore;
+  deviceRecords: DeviceRecords;
+  publicApi: PublicApi;
+  getOwnerApi: (ownerToken: string) => OwnerApi;
+  enqueueCloudTask: EnqueueTask;
+  clearOwnerCache: () => Promise<void>;
+  /** Called when the owner's data must be fetched and saved to iCloud again. */
+  onOwnerChange: () => void;
+}
+
+/** Decides who the owner is. It is the only writer of `store`. */
+export function createSession(options: SessionOptions) {
+  const { services, store, deviceRecords, publicApi, getOwnerApi } = options;
+  const { enqueueCloudTask, clearOwnerCache, onOwnerChange } = options;
+  const { cloudStore, notificationService } = services;
+  let isVerificationQueued = false;
+
+  const setState = (state: SessionState) => store.setState(state, true);
+  const getStatus = () => store.getState().status;
+
+  /** Stops showing and loading the current owner's data. */
+  async function closeOwner(status: 'welcome' | 'connecting') {
+    setState({ status });
+    await deviceRecords.onboarding.remove();
+    await clearOwnerCache();
+  }
+
+  async function forgetErasedOwner() {
+    // During onboarding, the owner has already asked to start again.
+    await closeOwner(getStatus() === 'ready' ? 'welcome' : 'connecting');
+    await deviceRecords.device.remove();
+    await deviceRecords.identity.remove();
+  }
+
+  async function leaveAccount({ ownerToken }: Identity) {
+    await closeOwner('connecting');
+    const device = await deviceRecords.device.read();
+    if (device) {
+      const { pushRegistry } = getOwnerApi(ownerToken);
+      await ignoreFailure('unauthorized', pushRegistry.unregister(device.deviceToken));
+    }
+    await deviceRecords.identity.remove();
+  }
+
+  async function adoptIdentity(accountId: string, ownerToken: string) {
+    // Clearing twice also drops what the previous owner loaded during the keychain write.
+    await clearOwnerCache();
+    await deviceRecords.identity.write({ accountId, ownerToken, isErased: false });
+    if (getStatus() === 'ready') {
+      setState({ status: 'ready', ownerToken });
+      await clearOwnerCache();
+    }
+  }
+
+  async function completeOnboarding(ownerToken: string) {
+    await deviceRecords.onboarding.write({ isComplete: true });
+    setState({ status: 'ready', ownerToken });
+  }
+
+  async function resolveOwner(): Promise<void> {
+    if (getStatus() === 'welcome') return;
+    const accountId = await getSignedInAccountId(cloudStore);
+    const identity = await deviceRecords.identity.read();
+
+    if (identity && identity.accountId !== accountId) {
+      await leaveAccount(identity);
+      return resolveOwner();
+    }
+    if (identity?.isErased) {
+      await deleteAllRecords(cloudStore);
+      await forgetErasedOwner();
+      return resolveOwner();
+    }
+
+    const adoptToken = (ownerToken: string) => adoptIdentity(accountId, ownerToken);
+    const result = await syncOwnerToken(
+      { cloudStore, publicApi, getOwnerApi, adoptToken },
+      identity?.ownerToken ?? null,
+    );
+    if (result.outcome === 'erased') {
+      await forgetErasedOwner();
+      return resolveOwner();
+    }
+
+    if (getStatus() === 'ready') {
+      if (result.outcome === 'uploaded') onOwnerChange();
+    } else if ((await notificationService.getPermission()) === 'undetermined') {
+      setState({ status: 'notificationPrompt', ownerToken: result.ownerToken });
+    } else {
+      await completeOnboarding(result.ownerToken);
+    }
+  }
+
+  /** Checks the owner against iCloud and the backend. Only a sign-out interrupts a ready app. */
+  function verifyOwner(): void {
+    if (isVerificationQueued || getStatus() === 'starting') return;
+    isVerificationQueued = true;
+    void enqueueCloudTask(async () => {
+      isVerificationQueued = false;
+      try {
+        await resolveOwner();
+      } catch (error) {
+        if (getStatus() === 'ready' && !isSignedOutError(error)) return;
+        setState({ status: 'blocked', failure: classifySessionFailure(error) });
+      }
+    });
+  }
+
+  return {
+    verifyOwner,
+
+    /** Reads only the device, so that a returning owner waits for neither iCloud nor the backend. */
+    async restoreSession(): Promise<void> {
+      try {
+        const identity = await deviceRecords.identity.read();
+        const onboarding = await deviceRecords.onboarding.read();
+        const isOnboarded = identity && onboarding?.isComplete;
+        setState(
+          isOnboarded
+            ? { status: 'ready', ownerToken: identity.ownerToken }
+            : { status: 'welcome' },
+        );
+        verifyOwner();
+      } catch (error) {
+        setState({ status: 'blocked', failure: classifySessionFailure(error) });
+      }
+    },
+
+    connectOwner(): void {
+      setState({ status: 'connecting' });
+      verifyOwner();
+    },
+
+    async finishNotificationPrompt(): Promise<void> {
+      const state = store.getState();
+      if (state.status === 'notificationPrompt') await completeOnboarding(state.ownerToken);
+    },
+
+    eraseOwner: () =>
+      enqueueCloudTask(async () => {
+        // Nothing is erased unless iCloud is reachable and belongs to this owner.
+        const accountId = await getSignedInAccountId(cloudStore);
+        const identity = await deviceRecords.identity.read();
+        if (getStatus() === 'welcome') return;
+        if (identity?.accountId !== accountId) throw new ApiError('unauthorized');
+
+        await ignoreFailure('unauthorized', getOwnerApi(identity.ownerToken).deleteOwner());
+        await deviceRecords.identity.write({ ...identity, isErased: true });
+        await deleteAllRecords(cloudStore);
+        await forgetErasedOwner();
+      }),
+  };
+}
