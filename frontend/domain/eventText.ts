@@ -1,0 +1,26 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+/** Stands in for the name of a dot that another device created and this one has not synced yet. */
+export const UNKNOWN_DOT_NAME = 'Your door';
+
+const DAY_PATTERNS = {
+  short: { currentYear: 'EEE, MMM d', otherYear: 'MMM d, yyyy' },
+  long: { currentYear: 'EEEE, MMMM d', otherYear: 'MMMM d, yyyy' },
+};
+
+/** Names the calendar day of `createdAt` in the device's time zone. */
+export function formatDay(createdAt: string, now: Date, length: 'short' | 'long'): string {
+  const dayCount = differenceInCalendarDays(now, createdAt);
+  if (dayCount === 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+
+  const { currentYear, otherYear } = DAY_PATTERNS[length];
+  return format(createdAt, isSameYear(createdAt, now) ? currentYear : otherYear);
+}
+
+/** `timePattern` is the date-fns pattern of the device's clock, to which this adds seconds. */
+export function formatTimestamp(createdAt: string, timePattern: string): string {
+  return format(createdAt, `EEEE, MMMM d, yyyy 'at' ${timePattern.replace('mm', 'mm:ss')}`);
+}
