@@ -13,11 +13,11 @@ function createProduct(period: BillingPeriod, price: number): Product {
   return { id: getProductId(DEV_BUNDLE_ID, period), period, price, displayPrice: `$${price}` };
 }
 
-const PRODUCTS = [createProduct('monthly', 1.99), createProduct('yearly', 14.99)];
+export const FAKE_PRODUCTS = [createProduct('monthly', 1.99), createProduct('yearly', 14.99)];
 
 export function createFakeBilling(account: FakeStoreAccount, networkMonitor: FakeNetworkMonitor) {
   const state = createStore(() => ({
-    products: PRODUCTS,
+    products: FAKE_PRODUCTS,
     purchaseOutcome: 'purchased' as PurchaseOutcome,
     restoreOutcome: 'completed' as Awaited<ReturnType<Billing['restore']>>,
     pendingPeriod: null as BillingPeriod | null,

@@ -48,10 +48,9 @@ export function createFakeStoreAccount(clock: Clock) {
 
     // The margin keeps the end in the past for a backend whose clock is slightly behind.
     const endDate = clock.now().getTime() - MINUTE_MS;
-    state.setState({
-      transaction: { ...transaction, [endField]: endDate, signedDate: getNextSignedDate() },
-      willRenew: false,
-    });
+    const ended = { ...transaction, [endField]: endDate, signedDate: getNextSignedDate() };
+    state.setState({ transaction: ended, willRenew: false });
+    return encodeFakeTransaction(ended);
   }
 
   function getEntitlement(): Entitlement {
