@@ -15,19 +15,19 @@ export interface PhotoProcessor {
 /** A baseline JPEG is decoded in strips at a reduced scale, so this limit bounds CPU time. */
 export const MAX_BASELINE_PIXELS = 50_000_000;
 /** A progressive JPEG is buffered whole, at up to 8 bytes a pixel, so this limit bounds memory. */
-export const MAX_PROGRESSIVE_PIXELS = 2048 * 2048;
-/** Each scan is a pass over the whole image and can take a few bytes. Encoders write 1 to 18. */
+export const MAX_PROGRESSIVE_PIXELS = 2048 * 1536;
+/** Each scan is a pass over the whole image, yet can be 30 bytes long. libjpeg writes at most 18. */
 const MAX_SCAN_COUNT = 100;
 const START_OF_SCAN_MARKER = Buffer.from([0xff, 0xda]);
 
-/** A decode occupies one of libuv's four threads, which DNS, zlib and Web Crypto also use. */
+/** A decode holds up to 50 MB and one of libuv's four threads, which DNS and Web Crypto share. */
 const MAX_CONCURRENT_DECODES = 1;
 export const MAX_QUEUED_PHOTOS = 16;
 
 /** A log row's thumbnail is 44 pt wide, at a display scale of 3. */
 const THUMBNAIL_EDGE_PX = 44 * 3;
-/** Only noise exceeds `MAX_PHOTO_BYTES` at the first quality. */
-const JPEG_QUALITIES = [80, 40];
+/** At this quality, even a 1600 px square of noise stays within `MAX_PHOTO_BYTES`. */
+const JPEG_QUALITY = 80;
 
 function hasTooManyScans(bytes: Buffer): boolean {
   let offset = -1;
@@ -46,13 +46,12 @@ async function encodeImage(bytes: Buffer): Promise<Buffer | null> {
     return null;
   }
 
-  source.resize(MAX_PHOTO_EDGE_PX, MAX_PHOTO_EDGE_PX, { fit: 'inside', withoutEnlargement: true });
-  for (const quality of JPEG_QUALITIES) {
+  const image = await source
+    .resize(MAX_PHOTO_EDGE_PX, MAX_PHOTO_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
     // Optimized Huffman tables would need the whole image in memory.
-    const image = await source.jpeg({ quality, optimizeCoding: false }).toBuffer();
-    if (image.length <= MAX_PHOTO_BYTES) return image;
-  }
-  return null;
+    .jpeg({ quality: JPEG_QUALITY, optimizeCoding: false })
+    .toBuffer();
+  return image.length <= MAX_PHOTO_BYTES ? image : null;
 }
 
 async function encodePhoto(bytes: Buffer): Promise<ProcessedPhoto | null> {
