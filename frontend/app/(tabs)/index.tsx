@@ -50,7 +50,7 @@ export default function DotsScreen() {
           action={{ label: 'Add a door', ...addAction }}
         />
       )}
-      {dots.length > 0 && <DotList dots={dots} dotLimit={dotLimit} />}
+      {isReady && dots.length > 0 && <DotList dots={dots} dotLimit={dotLimit} />}
     </TabScreen>
   );
 }

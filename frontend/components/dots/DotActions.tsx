@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import type { Dot } from '../../domain/dots';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useServices } from '../../hooks/useServices';
+import { NfcSheet } from '../nfc/NfcSheet';
+import { Banner } from '../ui/Banner';
+import { RowGroup } from '../ui/RowGroup';
+import { ButtonPair } from './ButtonPair';
+import { PauseRow } from './PauseRow';
+import { RotateTokenRow } from './RotateTokenRow';
+
+export function DotActions({ dot }: { dot: Dot }) {
+  const { tagWriter } = useServices();
+  const isOffline = useIsOffline();
+  const [isNfcOpen, setIsNfcOpen] = useState(false);
+  const [isReminderVisible, setIsReminderVisible] = useState(false);
+  const [rotatedDot, setRotatedDot] = useState<Dot | null>(null);
+  // Right after a rotation, the `dot` prop can still have the revoked URL.
+  const latestDot = rotatedDot && rotatedDot.tokenVersion > dot.tokenVersion ? rotatedDot : dot;
+
+  function openQrScreen() {
+    router.navigate(`/dots/${dot.id}/qr`);
+  }
+
+  async function offerNewCode(newDot: Dot) {
+    setRotatedDot(newDot);
+    setIsReminderVisible(true);
+    if (await tagWriter.isSupported()) setIsNfcOpen(true);
+    else openQrScreen();
+  }
+
+  return (
+    <>
+      {isReminderVisible && (
+        <Banner
+          icon="sync-outline"
+          title="Replace the sticker and the printed code"
+          message="The old ones no longer ring."
+          onDismiss={() => setIsReminderVisible(false)}
+        />
+      )}
+      <ButtonPair
+        primary={{
+          label: 'Write NFC tag',
+          icon: 'radio-outline',
+          isDisabled: isOffline,
+          onPress: () => setIsNfcOpen(true),
+        }}
+        secondary={{ label: 'Show QR', icon: 'qr-code-outline', onPress: openQrScreen }}
+      />
+      <RowGroup>
+        <PauseRow dot={dot} isDisabled={isOffline} />
+        <RotateTokenRow
+          dot={dot}
+          isDisabled={isOffline}
+          onRotated={(newDot) => void offerNewCode(newDot)}
+        />
+      </RowGroup>
+      <NfcSheet dot={latestDot} isOpen={isNfcOpen} onClose={() => setIsNfcOpen(false)} />
+    </>
+  );
+}
