@@ -17,6 +17,7 @@ export function spawnExpoCli(
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       // Skips the download of the desktop debugger, and the Bonjour announcement.
       EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_NO_WEB_SETUP: '0',
       ...env,
     },
   });
