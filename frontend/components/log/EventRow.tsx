@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { CachedEvent } from '../../domain/events';
+import { NO_NOTE_TEXT } from '../../domain/eventText';
 import { useTimePattern } from '../../hooks/useTimePattern';
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
@@ -24,7 +25,7 @@ export const EventRow = memo(function EventRow({ event, title }: Props) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const time = format(event.createdAt, useTimePattern());
-  const message = event.note ?? 'Someone was at the door';
+  const message = event.note ?? NO_NOTE_TEXT;
   const replyText = event.reply && REPLY_TEXTS[event.reply];
   const lineCount = isLargeText ? 2 : 1;
   const labelParts = [

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { LoadStatus } from '../../hooks/loadStatus';
+import { useEvents } from '../../hooks/useEvents';
+import { radii, spacing } from '../../theme/tokens';
+import { LoadFailure } from '../dots/LoadFailure';
+import { OfflineTag } from '../navigation/OfflineTag';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
+
+export function MissingEventScreen({ status }: { status: LoadStatus | 'unavailable' }) {
+  const { hiddenCount } = useEvents();
+
+  return (
+    <Screen accessory={<OfflineTag />}>
+      {status === 'loading' && (
+        <SkeletonGroup label="Loading ring" style={styles.skeleton}>
+          <View style={styles.heading}>
+            <Skeleton width={160} height={26} />
+            <Skeleton width={260} height={14} />
+          </View>
+          <Skeleton height={56} radius={radii.card} />
+        </SkeletonGroup>
+      )}
+      {status === 'failed' && <LoadFailure title="Couldn't load this ring" />}
+      {status === 'unavailable' && (
+        <EmptyState
+          icon="notifications-off-outline"
+          tone="neutral"
+          title="This ring is no longer available"
+          message={
+            hiddenCount > 0
+              ? 'It was deleted, or it is older than the rings that Free shows.'
+              : 'It was deleted from your log.'
+          }
+          action={{
+            label: 'Go to Log',
+            variant: 'secondary',
+            onPress: () => router.dismissTo('/log'),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg },
+  heading: { gap: 9, paddingTop: spacing.xs, paddingBottom: 3 },
+});
