@@ -21,14 +21,14 @@ export function NfcSheet({ dot, isOpen, onClose }: Props) {
 
   function showQr() {
     onClose();
-    router.push(`/dots/${dot.id}/qr`);
+    router.navigate(`/dots/${dot.id}/qr`);
   }
 
   return (
     <Sheet isOpen={ringUrl !== null} onClose={onClose}>
       <TagStepMessage step={step} />
       {step.name === 'written' && dot.status === 'paused' && (
-        <Banner icon="pause-circle-outline" title="Visitors can't ring until you resume this dot" />
+        <Banner icon="pause-circle-outline" title="Paused. It won't ring until you resume." />
       )}
       <TagStepActions step={step} onStepChange={setStep} onShowQr={showQr} onClose={onClose} />
     </Sheet>

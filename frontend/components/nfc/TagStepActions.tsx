@@ -1,6 +1,5 @@
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { OFFLINE_MESSAGE } from '../../services/errorMessage';
-import { Banner } from '../ui/Banner';
+import { OfflineBanner } from '../dots/OfflineBanner';
 import { Button, type ButtonProps } from '../ui/Button';
 import { playHaptic } from '../ui/haptics';
 import type { TagStep } from './tagStep';
@@ -72,7 +71,7 @@ function ScanButton(props: ButtonProps) {
 
   return (
     <>
-      {isOffline && <Banner icon="cloud-offline-outline" title={OFFLINE_MESSAGE} />}
+      <OfflineBanner title="Reconnect to write or lock a tag" />
       <Button {...props} isDisabled={isOffline} />
     </>
   );
