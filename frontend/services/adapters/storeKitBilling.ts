@@ -8,7 +8,7 @@ import {
 } from '../../modules/billing/billingModule';
 import type { Billing, Entitlement } from '../ports';
 
-const NEVER_SUBSCRIBED: Entitlement = {
+const FREE_ENTITLEMENT: Entitlement = {
   tier: 'free',
   productId: null,
   expiresAt: null,
@@ -22,14 +22,20 @@ function buildEntitlement(
   now: Date,
 ): Entitlement {
   const endTimeMs = Math.max(transaction.expirationTimeMs, renewalInfo?.gracePeriodEndTimeMs ?? 0);
-  const isEntitled = !transaction.isRevoked && now.getTime() < endTimeMs;
+  const latestPurchase = {
+    signedTransaction: transaction.jws,
+    signedRenewalInfo: renewalInfo?.jws,
+  };
+  if (transaction.isRevoked || now.getTime() >= endTimeMs) {
+    return { ...FREE_ENTITLEMENT, latestPurchase };
+  }
   return {
-    tier: isEntitled ? 'premium' : 'free',
+    tier: 'premium',
     productId: transaction.productId,
     expiresAt: new Date(endTimeMs).toISOString(),
     // Only a purchase that was just made lacks renewal info, and it renews by default.
-    willRenew: isEntitled && (renewalInfo?.willAutoRenew ?? true),
-    latestPurchase: { signedTransaction: transaction.jws, signedRenewalInfo: renewalInfo?.jws },
+    willRenew: renewalInfo?.willAutoRenew ?? true,
+    latestPurchase,
   };
 }
 
@@ -56,7 +62,7 @@ export function createStoreKitBilling(bundleId: string, clock: Clock): Billing {
 
     async entitlement() {
       const latestTransaction = await findLatestTransaction(productIds);
-      if (!latestTransaction) return NEVER_SUBSCRIBED;
+      if (!latestTransaction) return FREE_ENTITLEMENT;
 
       // The device's history can lack a renewal, and the status can lack a new purchase, so the
       // later one counts. A failed lookup rejects: outdated history would downgrade a subscriber.
