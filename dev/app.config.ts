@@ -4,6 +4,11 @@ import 'tsx/cjs';
 import productionConfig from '@dingdot/frontend/app.config';
 import type { ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = { ...productionConfig, name: 'Dingdot Dev', platforms: ['ios', 'web'] };
+const config: ExpoConfig = {
+  ...productionConfig,
+  name: 'Dingdot Dev',
+  platforms: ['ios', 'web'],
+  web: { favicon: '../frontend/assets/icon.png' },
+};
 
 export default config;

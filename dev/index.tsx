@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense, type ComponentType } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 
 // The imports are dynamic because the preview needs the DOM, and the iPhone's root native modules.
 async function loadRoot(): Promise<ComponentType> {
@@ -14,10 +14,12 @@ const Root = lazy(async () => ({ default: await loadRoot() }));
 
 function DevEntry() {
   return (
-    <Suspense>
+    <Suspense fallback={<Text style={styles.progress}>Building the app…</Text>}>
       <Root />
     </Suspense>
   );
 }
+
+const styles = StyleSheet.create({ progress: { margin: 'auto', color: '#808694' } });
 
 registerRootComponent(DevEntry);

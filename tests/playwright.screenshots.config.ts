@@ -6,7 +6,7 @@ export default defineConfig(baseConfig, {
   use: { deviceScaleFactor: 2, reducedMotion: 'reduce' },
   projects: [
     { name: 'visitor', testDir: 'screenshots', testMatch: 'visitor*.spec.ts' },
-    { name: 'export', testDir: 'e2e/support', testMatch: 'appExport.setup.ts' },
-    { name: 'app', testDir: 'screenshots', testIgnore: 'visitor*', dependencies: ['export'] },
+    { name: 'build', testDir: 'e2e/support', testMatch: 'appExport.setup.ts' },
+    { name: 'app', testDir: 'screenshots', testIgnore: 'visitor*', dependencies: ['build'] },
   ],
 });

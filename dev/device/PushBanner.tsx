@@ -1,6 +1,6 @@
 import { REPLIES, REPLY_TEXTS, type Reply } from '@dingdot/contract/replies';
 import { useEffect, useState } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { AppState, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import type { RecordedPush } from '../fakes/fakeNotificationService';
 import type { FakeServices } from '../fakes/fakeServices';
@@ -10,12 +10,19 @@ const VISIBLE_DURATION_MS = 8_000;
 /** Stands in for the system's notification banner and its reply actions. */
 export function PushBanner({ notificationService }: Pick<FakeServices, 'notificationService'>) {
   const [push, setPush] = useState<RecordedPush | null>(null);
+  const [appState, setAppState] = useState(AppState.currentState);
 
   useEffect(() => notificationService.subscribeToBanners(setPush), [notificationService]);
   useEffect(() => {
+    const subscription = AppState.addEventListener('change', setAppState);
+    return () => subscription.remove();
+  }, []);
+  useEffect(() => {
+    // The banner stays while another tab, such as the visitor's page, hides the app.
+    if (appState === 'background') return;
     const timer = setTimeout(() => setPush(null), VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [push]);
+  }, [push, appState]);
 
   if (!push) return null;
   const { eventId, dotId } = push;

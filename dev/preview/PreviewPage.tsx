@@ -60,25 +60,26 @@ export function PreviewPage() {
           <p>The real app and backend, with stand-ins for iCloud, the App Store, NFC and push.</p>
         </header>
         <ScenarioSection />
-        <div className="panel-columns">
-          <QueryClientProvider client={queryClient}>
-            {device && <ControlPanel device={device} onRestart={restartApp} />}
-          </QueryClientProvider>
-          <PanelSection title="Display">
-            <ChoiceRow
-              label="Appearance"
-              options={{ dark: 'Dark', light: 'Light' }}
-              value={colorScheme}
-              onChange={setColorScheme}
-            />
-            <ChoiceRow
-              label="Screen"
-              options={{ standard: '390 × 844', small: '375 × 667' }}
-              value={size}
-              onChange={setSize}
-            />
-          </PanelSection>
-        </div>
+        <QueryClientProvider client={queryClient}>
+          {device && (
+            <ControlPanel device={device} onRestart={restartApp}>
+              <PanelSection title="Display">
+                <ChoiceRow
+                  label="Appearance"
+                  options={{ dark: 'Dark', light: 'Light' }}
+                  value={colorScheme}
+                  onChange={setColorScheme}
+                />
+                <ChoiceRow
+                  label="Screen"
+                  options={{ standard: '390 × 844', small: '375 × 667' }}
+                  value={size}
+                  onChange={setSize}
+                />
+              </PanelSection>
+            </ControlPanel>
+          )}
+        </QueryClientProvider>
       </aside>
     </main>
   );

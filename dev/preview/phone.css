@@ -1,6 +1,7 @@
 .phone {
   --inset-top: 59px;
   --inset-bottom: 34px;
+  color-scheme: light dark;
   -webkit-font-smoothing: antialiased;
 }
 

@@ -71,12 +71,9 @@
 }
 
 .panel-columns {
-  columns: 340px 2;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(300px, 1fr));
   column-gap: 20px;
-}
-
-.panel section {
-  break-inside: avoid;
 }
 
 .panel .card {
