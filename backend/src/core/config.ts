@@ -74,6 +74,7 @@ const environmentSchema = z
     REQUEST_LIMIT_PER_MINUTE: limitSchema.default(600),
   })
   .refine(({ PUBLIC_URL, TRUST_PROXY }) => TRUST_PROXY ?? PUBLIC_URL.startsWith('http:'), {
+    when: ({ issues }) => issues.length === 0,
     path: ['TRUST_PROXY'],
     error: "is required when PUBLIC_URL is HTTPS, or all clients share the proxy's request limit",
   });

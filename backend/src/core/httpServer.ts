@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@dingdot/contract/time';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { maxHeaderSize } from 'node:http';
 
@@ -28,7 +28,7 @@ export async function createHttpServer(
   const server = Fastify({
     loggerInstance: logger,
     // Request logs would contain client addresses and tokens.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy ?? false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
@@ -36,7 +36,7 @@ export async function createHttpServer(
     // During shutdown, a request on an open connection is served and the connection then closed.
     return503OnClosing: false,
     // An overlong token reaches its route, which answers as for any other unknown token.
-    routerOptions: { maxParamLength: maxHeaderSize, ignoreTrailingSlash: true },
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: handleError,
   });
 
