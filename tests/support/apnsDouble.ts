@@ -13,7 +13,7 @@ import { join } from 'node:path';
 import { createApnsCredentials } from './apnsCredentials';
 import { createCertificateDirectory, getCertificateFiles } from './certificates';
 
-export type ApnsAction =
+type ApnsAction =
   | { status: number; reason?: string; timestamp?: number }
   /** Never responds. */
   | 'stall'
@@ -22,7 +22,7 @@ export type ApnsAction =
   /** Sends GOAWAY, and refuses the request. */
   | 'goaway';
 
-export interface ApnsRequest {
+interface ApnsRequest {
   environment: 'production' | 'sandbox';
   deviceToken: string;
   headers: IncomingHttpHeaders;

@@ -7,7 +7,7 @@ import type { PushMessage } from './pushSender';
  * need no retry, so that one failing device does not make the others chime at every attempt. It is
  * per process: a miss costs one duplicate alert.
  */
-export interface DeliveryCache {
+interface DeliveryCache {
   hasDevice(message: PushMessage, deviceToken: string): boolean;
   addDevice(message: PushMessage, deviceToken: string): void;
   deleteMessage(message: PushMessage): void;

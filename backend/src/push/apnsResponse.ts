@@ -8,7 +8,7 @@ export interface ApnsResponse {
   timestamp?: number;
 }
 
-export type ApnsOutcome =
+type ApnsOutcome =
   | { kind: 'accepted' }
   | { kind: 'unregistered' }
   /** Either the device token or our topic or environment is wrong. */

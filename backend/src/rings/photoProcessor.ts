@@ -2,7 +2,7 @@ import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@dingdot/contract/limits';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-export interface ProcessedPhoto {
+interface ProcessedPhoto {
   image: Buffer;
   thumbnail: Buffer;
 }

@@ -5,7 +5,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 
 import { BasicConstraintsExtension, X509Certificate } from '@peculiar/x509';
-import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
+import { compactVerify, decodeJwt, decodeProtectedHeader, importSPKI } from 'jose';
 import { z } from 'zod';
 
 import { signedDataSchema } from './appStoreSchemas';
@@ -51,6 +51,7 @@ export async function verifyAppStoreJws(jws: string, rootSha256: string): Promis
   const payload = decodeJwt(jws);
   // A transaction outlives its certificate, so validity is checked at the time of signing.
   const leaf = await verifyChain(jws, rootSha256, signedDataSchema.parse(payload).signedDate);
-  await compactVerify(jws, await leaf.publicKey.export(), { algorithms: ['ES256'] });
+  const publicKey = await importSPKI(leaf.publicKey.toString('pem'), 'ES256');
+  await compactVerify(jws, publicKey, { algorithms: ['ES256'] });
   return payload;
 }
