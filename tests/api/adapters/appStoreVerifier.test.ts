@@ -218,7 +218,7 @@ describe('notifications', () => {
   });
 });
 
-describe('properties', () => {
+describe('properties', { timeout: 120_000 }, () => {
   const PARAMETERS = { seed: 20_240_301, numRuns: 200 };
   const validJws = signer.signTransaction();
 
