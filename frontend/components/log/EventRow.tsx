@@ -58,7 +58,7 @@ export const EventRow = memo(function EventRow({ event, title }: Props) {
             <Text variant="bodyStrong" numberOfLines={lineCount} style={styles.shrinkable}>
               {title}
             </Text>
-            <Text variant="footnote" color="textSecondary">
+            <Text variant="footnote" color="textSecondary" style={styles.time}>
               {time}
             </Text>
           </View>
@@ -99,6 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   replyLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 2 },
+  time: { flexShrink: 0 },
   shrinkable: { flexShrink: 1 },
   unreadIndicator: {
     width: spacing.sm,

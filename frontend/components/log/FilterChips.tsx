@@ -48,5 +48,5 @@ export function FilterChips({ selectedDotId }: { selectedDotId: string | null })
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  chips: { columnGap: spacing.sm, paddingHorizontal: spacing.gutter },
+  chips: { columnGap: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
 });

@@ -10,6 +10,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
 
+const REPLY_CHIP_WIDTHS = [104, 160, 156, 172];
+
 export function MissingEventScreen({ status }: { status: LoadStatus | 'unavailable' }) {
   const { hiddenCount } = useEvents();
 
@@ -22,6 +24,12 @@ export function MissingEventScreen({ status }: { status: LoadStatus | 'unavailab
             <Skeleton width={260} height={14} />
           </View>
           <Skeleton height={56} radius={radii.card} />
+          <Skeleton width={150} height={12} />
+          <View style={styles.replies}>
+            {REPLY_CHIP_WIDTHS.map((width) => (
+              <Skeleton key={width} width={width} height={36} radius={radii.card} />
+            ))}
+          </View>
         </SkeletonGroup>
       )}
       {status === 'failed' && <LoadFailure title="Couldn't load this ring" />}
@@ -48,5 +56,6 @@ export function MissingEventScreen({ status }: { status: LoadStatus | 'unavailab
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.lg },
+  replies: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   heading: { gap: 9, paddingTop: spacing.xs, paddingBottom: 3 },
 });

@@ -14,8 +14,8 @@ import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
 
-/** Constant, so that the reply buttons below stay still when the photo arrives. */
-const PHOTO_HEIGHT = 240;
+/** A phone camera's ratio. It is constant, so the replies stay still when the photo arrives. */
+const FRAME_ASPECT_RATIO = 4 / 3;
 
 /** Shows the whole photo. Its blurred thumbnail fills the rest of the frame. */
 export function PhotoPreview({ eventId, onPress }: { eventId: string; onPress: () => void }) {
@@ -47,7 +47,7 @@ export function PhotoPreview({ eventId, onPress }: { eventId: string; onPress: (
       onPress={onPress}
     >
       <Card accessibilityIgnoresInvertColors style={styles.frame}>
-        <Image source={thumbnailSource} blurRadius={24} style={StyleSheet.absoluteFill} />
+        <Image source={thumbnailSource} blurRadius={24} style={styles.backdrop} />
         <Image
           accessibilityLabel="Visitor's photo"
           source={photoSource}
@@ -71,8 +71,10 @@ export function PhotoPreview({ eventId, onPress }: { eventId: string; onPress: (
 }
 
 const styles = StyleSheet.create({
-  frame: { minHeight: PHOTO_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  failure: { gap: spacing.md, padding: spacing.xl },
+  frame: { aspectRatio: FRAME_ASPECT_RATIO, alignItems: 'center', justifyContent: 'center' },
+  // Larger than the frame, which hides the edges of the blur.
+  backdrop: { position: 'absolute', inset: -48 },
+  failure: { gap: spacing.md, padding: spacing.lg },
   retry: { marginVertical: -spacing.md },
   badge: {
     padding: spacing.sm,
