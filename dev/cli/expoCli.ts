@@ -1,7 +1,7 @@
 import { spawn, type StdioOptions } from 'node:child_process';
 import path from 'node:path';
 
-/** Runs the Expo CLI on this workspace, with no telemetry and no request to Expo's servers. */
+/** Runs the Expo CLI on this workspace, with no telemetry and no need for a network. */
 export function spawnExpoCli(
   args: string[],
   stdio: StdioOptions,

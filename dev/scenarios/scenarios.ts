@@ -26,7 +26,10 @@ export const SCENARIOS: Record<ScenarioId, ArrangeScenario> = {
       dots: PREMIUM_DOTS.map((dot) => ({ ...dot, status: 'active' })),
     }),
 
-  'icloud-unavailable': (services) => services.cloudStore.setAccountStatus('noAccount'),
+  'icloud-unavailable': async (services, backend) => {
+    await arrangeFreeOwner(services, backend);
+    services.cloudStore.setAccountStatus('noAccount');
+  },
 
   'notifications-denied': async (services, backend) => {
     await arrangeFreeOwner(services, backend);

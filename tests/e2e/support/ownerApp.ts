@@ -28,6 +28,9 @@ export function createOwnerApp(
   fixedTime?: string,
 ) {
   const services = createFakeServices({ apiUrl: backend.url });
+  const deviceRegistration = new Promise<void>((resolve) => {
+    page.on('response', (response) => response.url().endsWith('/devices') && resolve());
+  });
 
   async function setClocks() {
     if (!fixedTime) return;
@@ -75,6 +78,9 @@ export function createOwnerApp(
       await getDevice();
       return page.evaluate(`(${callback})(previewDevice.services, ${JSON.stringify(argument)})`);
     },
+
+    /** A ring reaches the device only after the app has registered it. */
+    waitForDeviceRegistration: () => deviceRegistration,
 
     /** Sends the app to the background and back. */
     async reactivate() {
