@@ -36,8 +36,8 @@ export function DotActions({ dot }: { dot: Dot }) {
       {isReminderVisible && (
         <Banner
           icon="sync-outline"
-          title="Replace the sticker and the printed code"
-          message="The old ones no longer ring."
+          title="Token rotated"
+          message="Replace the sticker and any printed code. The old ones no longer ring."
           onDismiss={() => setIsReminderVisible(false)}
         />
       )}

@@ -4,17 +4,15 @@ import type { Dot } from '../../domain/dots';
 import { spacing } from '../../theme/tokens';
 import { Mark } from '../ui/Mark';
 import { Text } from '../ui/Text';
-import { useIsLargeText } from '../ui/useIsLargeText';
 import { DotStatusPill } from './DotStatusPill';
 
-export function DotCardHeader({ dot }: { dot: Dot }) {
-  // The pill "Needs a new code" is too wide to share a line with the name.
-  const isStacked = useIsLargeText() || dot.status === 'needsCode';
+const MARK_SIZE = 44;
 
+export function DotCardHeader({ dot }: { dot: Dot }) {
   return (
     <View style={styles.header}>
-      <Mark size={42} isMuted={dot.status !== 'active'} />
-      <View style={[styles.body, isStacked ? styles.stackedBody : styles.inlineBody]}>
+      <Mark size={MARK_SIZE} isMuted={dot.status !== 'active'} />
+      <View style={styles.body}>
         <View style={styles.texts}>
           <Text variant="subheading">{dot.name}</Text>
           {dot.locationLabel ? (
@@ -30,9 +28,16 @@ export function DotCardHeader({ dot }: { dot: Dot }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 44 },
-  body: { flex: 1, gap: spacing.sm },
-  inlineBody: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  stackedBody: { alignItems: 'flex-start' },
-  texts: { flexShrink: 1, maxWidth: '100%' },
+  header: { flexDirection: 'row', gap: spacing.md },
+  // With a long name or large text, the pill wraps to its own line instead of narrowing the name.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  texts: { maxWidth: '100%' },
 });

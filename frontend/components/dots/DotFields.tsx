@@ -31,7 +31,7 @@ export function DotFields({ form, isNewDot, isDisabled }: Props) {
     <>
       <TextField
         label="Name"
-        placeholder="Front door"
+        placeholder="Front door, Shop, Gate…"
         hint="Visitors see this name. It also titles your alerts."
         error={nameError}
         counter={{ count: nameLength, max: MAX_NAME_LENGTH }}
@@ -46,7 +46,7 @@ export function DotFields({ form, isNewDot, isDisabled }: Props) {
       <TextField
         ref={locationInputRef}
         label="Location (optional)"
-        placeholder="Street entrance"
+        placeholder="Street, floor or entrance"
         hint="Only you see this. It stays in your iCloud."
         error={errors.locationLabel}
         counter={{ count: countCleanCharacters(values.locationLabel), max: MAX_LOCATION_LENGTH }}

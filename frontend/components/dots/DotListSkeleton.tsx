@@ -11,7 +11,7 @@ export function DotListSkeleton() {
     <SkeletonGroup label="Loading dots">
       <Card style={dotCardStyle}>
         <View style={styles.header}>
-          <Skeleton width={42} height={42} radius={radii.pill} />
+          <Skeleton width={44} height={44} radius={radii.pill} />
           <View style={styles.texts}>
             <Skeleton width="60%" height={18} />
             <Skeleton width="45%" height={12} />

@@ -20,7 +20,7 @@ export function DotPassCard({ dot }: { dot: Dot }) {
         <Mark size={46} isMuted={!isActive} />
         <DotStatusPill status={dot.status} />
       </View>
-      <View>
+      <View style={styles.texts}>
         <Text role="heading" variant="title">
           {dot.name}
         </Text>
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  texts: { gap: 2 },
   url: { flexShrink: 1 },
 });

@@ -41,7 +41,7 @@ export function RotateTokenRow({ dot, isDisabled, onRotated }: Props) {
       <Row
         icon="sync-outline"
         title="Rotate token"
-        subtitle={isPremium ? 'Old stickers and codes stop working' : 'Available with Premium'}
+        subtitle={isPremium ? 'Turn off old stickers and codes' : 'Available with Premium'}
         isDisabled={isDisabled}
         onPress={requestRotation}
       />

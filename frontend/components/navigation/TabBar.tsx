@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
 import { useEvents } from '../../hooks/useEvents';
-import { createThemedStyles } from '../../theme/ThemeProvider';
+import { applyOpacity } from '../../theme/palettes';
+import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useTabBarOffset } from '../ui/useTabBarClearance';
 import { TabBarItem } from './TabBarItem';
@@ -19,6 +21,7 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const bottomOffset = useTabBarOffset();
   const { unreadCount } = useEvents();
@@ -33,21 +36,30 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   // The role "tabbar" makes VoiceOver announce "tab, 1 of 3"; "tablist" has no effect on iOS.
   return (
-    <View accessibilityRole="tabbar" style={[styles.bar, { bottom: bottomOffset }]}>
-      {TABS.map(({ routeName, ...tab }) => (
-        <TabBarItem
-          key={routeName}
-          {...tab}
-          unreadCount={routeName === 'log' ? unreadCount : 0}
-          isSelected={routeName === selectedRoute?.name}
-          onPress={() => selectTab(routeName)}
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0), colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottomOffset + sizes.tabBar }]}
+      />
+      <View accessibilityRole="tabbar" style={[styles.bar, { bottom: bottomOffset }]}>
+        {TABS.map(({ routeName, ...tab }) => (
+          <TabBarItem
+            key={routeName}
+            {...tab}
+            unreadCount={routeName === 'log' ? unreadCount : 0}
+            isSelected={routeName === selectedRoute?.name}
+            onPress={() => selectTab(routeName)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Hides the content that would otherwise show in the gap below the bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.gutter,

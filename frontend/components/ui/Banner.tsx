@@ -21,7 +21,9 @@ interface Props {
 
 export function Banner({ tone = 'warning', icon, title, message, action, onDismiss }: Props) {
   const { colors } = useTheme();
-  const { tint, border } = getToneColors(colors, tone);
+  // A gray tint would look like a secondary button.
+  const { tint, border } =
+    tone === 'neutral' ? { tint: colors.card, border: colors.border } : getToneColors(colors, tone);
   const isStacked = useIsLargeText() || Boolean(message);
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
 

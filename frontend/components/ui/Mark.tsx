@@ -4,9 +4,7 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-s
 
 import { brand } from '../../theme/brand';
 import { useTheme } from '../../theme/ThemeProvider';
-
-const INNER_ARCS = 'M14.1 14a14.1 14.1 0 0 0 0 20M33.9 14a14.1 14.1 0 0 1 0 20';
-const OUTER_ARCS = 'M8.4 8.4a22.1 22.1 0 0 0 0 31.2M39.6 8.4a22.1 22.1 0 0 1 0 31.2';
+import { INNER_ARCS, OUTER_ARCS } from './markPaths';
 
 /** The Dingdot mark: a dot between two pairs of arcs. */
 export function Mark({ size, isMuted }: { size: number; isMuted?: boolean }) {

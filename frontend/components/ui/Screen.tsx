@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
@@ -19,19 +19,19 @@ export function Screen({ kind = 'stack', title, accessory, footer, children }: P
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const [screenHeight, setScreenHeight] = useState(windowHeight);
-  const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const insets = useSafeAreaInsets();
 
-  // A page sheet starts below the top of the window, which KeyboardAvoidingView does not measure.
+  // Insets and keyboard frames refer to the window, and a page sheet starts below its top.
   const screenTop = windowHeight - screenHeight;
+  const topPadding = Math.max(insets.top - screenTop, 0);
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
   // The keyboard covers the home indicator, so it may also cover the padding that clears it.
   const keyboardOffset = screenTop - bottomPadding + spacing.md;
 
-  // Unlike the insets hook, SafeAreaView measures its own view: a page sheet has no top inset.
   return (
-    <SafeAreaView
-      edges={['top']}
+    <View
       onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
-      style={styles.screen}
+      style={[styles.screen, { paddingTop: topPadding }]}
     >
       {kind !== 'plain' && (
         <ScreenHeader isModal={kind === 'modal'} title={title} accessory={accessory} />
@@ -55,7 +55,7 @@ export function Screen({ kind = 'stack', title, accessory, footer, children }: P
           <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
         ) : null}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </View>
   );
 }
 

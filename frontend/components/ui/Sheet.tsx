@@ -12,8 +12,15 @@ import { WindowOverlay } from './WindowOverlay';
  */
 export function Sheet({ children, ...props }: SheetProps) {
   const { isOpen } = props;
-  const [isMounted, setIsMounted] = useState(false);
-  if (isOpen && !isMounted) setIsMounted(true);
+  const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
+  // Keys the panel, because one that is sliding out cannot be opened again.
+  const [openCount, setOpenCount] = useState(0);
+
+  if (isOpen && phase !== 'open') {
+    setPhase('open');
+    setOpenCount(openCount + 1);
+  }
+  if (!isOpen && phase === 'open') setPhase('closing');
 
   useEffect(() => {
     // The keyboard has its own window, above the sheet.
@@ -21,17 +28,17 @@ export function Sheet({ children, ...props }: SheetProps) {
   }, [isOpen]);
 
   useEffect(() => {
-    if (isOpen || !isMounted) return;
+    if (phase !== 'closing') return;
 
-    const timer = setTimeout(() => setIsMounted(false), motion.sheetMs);
+    const timer = setTimeout(() => setPhase('closed'), motion.sheetMs);
     return () => clearTimeout(timer);
-  }, [isOpen, isMounted]);
+  }, [phase]);
 
-  if (!isMounted) return null;
+  if (phase === 'closed') return null;
   return (
     <Portal>
       <WindowOverlay isModal={isOpen}>
-        <SheetPanel {...props}>
+        <SheetPanel key={openCount} {...props}>
           <SheetContent isOpen={isOpen}>{children}</SheetContent>
         </SheetPanel>
       </WindowOverlay>

@@ -35,6 +35,6 @@ export function SheetMessage({ title, message, ringSize = 120, ...ringProps }: P
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: 14 },
+  container: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: 14 },
   title: { marginTop: spacing.sm },
 });

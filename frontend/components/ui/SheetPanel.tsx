@@ -66,14 +66,17 @@ export function SheetPanel({ isOpen, onClose, isDismissible = true, children }: 
 }
 
 function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'close' }) {
+  const styles = useStyles();
+
   return (
     <BottomSheetBackdrop
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={1}
       pressBehavior="none"
       {...props}
+      style={[props.style, styles.backdrop]}
     />
   );
 }
@@ -94,6 +97,7 @@ function Handle() {
 const useStyles = createThemedStyles((colors) => ({
   root: { flex: 1 },
   closing: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

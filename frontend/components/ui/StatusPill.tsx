@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     paddingVertical: 5,
     paddingStart: spacing.sm,
     paddingEnd: 10,

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +27,8 @@ export function TabScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -37,6 +40,7 @@ export function TabScreen({
       </View>
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           refreshControl={pullToRefresh && <PullToRefresh {...pullToRefresh} />}
           contentContainerStyle={[styles.content, { paddingBottom: tabBarClearance }]}
         >
