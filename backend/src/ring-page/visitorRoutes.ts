@@ -17,6 +17,11 @@ interface VisitorRouteOptions {
   sendPage: SendPage;
 }
 
+/** The request limit applies after the body is parsed, so that a refusal can return the note. */
+const FORM_ROUTE_OPTIONS = {
+  config: { rateLimit: { hook: 'preValidation', groupId: 'ring-form' } },
+} as const;
+
 function readNote(request: FastifyRequest): string {
   return ringBodySchema.safeParse(request.body).data?.note ?? '';
 }
@@ -75,6 +80,7 @@ export async function visitorRoutes(
     const apiError = toApiError(error);
     const status = ERROR_STATUSES[apiError.code];
     if (status >= 500) request.log.error({ err: error }, 'Page request failed');
+    if (apiError instanceof RateLimitError) reply.header('retry-after', apiError.retryAfterSeconds);
 
     reply.code(status);
     if (apiError.code === 'not_active') return sendVisitorPage(reply, { view: 'inactive' });
@@ -87,7 +93,7 @@ export async function visitorRoutes(
 
   for (const url of ['/r/:token', '/r/:token/']) {
     app.get(url, showPage);
-    app.post(url, submitForm);
+    app.post(url, FORM_ROUTE_OPTIONS, submitForm);
   }
   for (const url of ['/r', '/r/*']) {
     app.get(url, () => {

@@ -11,16 +11,18 @@ async function submitRing(): Promise<void> {
   setRingButtonState('sending');
   setNotice(null);
   setVisible('ring-without-photo', false);
+  // An edit during the request would be cleared without having been sent.
+  getElement('attachments').inert = true;
 
   const { isChosen: isPhotoChosen, photo } = await getPhoto();
   const note = getNote();
   const outcome = await sendRing({ note, photo });
   setRingButtonState('ready');
+  getElement('attachments').inert = false;
 
   switch (outcome.kind) {
     case 'sent':
-      // Text typed during the request was not sent, so it stays for the next ring.
-      if (getNote() === note) setNote('');
+      setNote('');
       removePhoto();
       setNotice(null);
       showSentView({

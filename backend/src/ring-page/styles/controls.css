@@ -73,7 +73,7 @@ select,
   margin-top: 12px;
   padding: 10px 12px;
   border-radius: 14px;
-  background: rgb(var(--tone-rgb) / 0.12);
+  background: rgb(var(--tone-rgb) / 0.1);
   color: rgb(var(--tone-rgb));
   font-size: 0.875rem;
   font-weight: 600;

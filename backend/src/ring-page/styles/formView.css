@@ -5,6 +5,7 @@
 }
 
 [for='note'] {
+  display: block;
   margin: 0 4px 6px;
 }
 

@@ -54,14 +54,19 @@ footer > * {
   gap: 0 8px;
 }
 
+#language-submit {
+  margin-block: 8px;
+}
+
 footer form {
   flex-wrap: wrap;
+  /* iOS zooms in on a focused menu whose text is under 16 px. */
+  font-size: 1rem;
 }
 
 footer a {
   padding: 0 12px;
   color: inherit;
-  font-weight: 600;
   line-height: 2.75rem;
   text-decoration: none;
 }
@@ -80,10 +85,11 @@ footer a {
 
 select {
   height: 2.75rem;
-  padding-inline: 2.25rem 12px;
+  padding-block: 0;
+  padding-inline: 2.5rem 12px;
   border-radius: 22px;
   background: var(--background);
-  font-weight: 600;
+  line-height: 2.75rem;
   appearance: none;
   field-sizing: content;
 }

@@ -12,7 +12,7 @@ export const de: Translation = {
     noteTooLong: 'Zu lang: Das Ende wird gekürzt',
     presetDelivery: 'Lieferung',
     presetVisitor: 'Besuch',
-    addPhoto: 'Foto anhängen',
+    addPhoto: 'Foto',
     photoAttached: 'Foto angehängt',
     removePhoto: 'Foto entfernen',
     photoUnreadable: 'Das Foto ist nicht lesbar. Wählen Sie ein anderes oder klingeln Sie ohne.',

@@ -12,7 +12,7 @@ export const fr: Translation = {
     noteTooLong: 'Trop long\u00A0: la fin sera coupée',
     presetDelivery: 'Livraison',
     presetVisitor: 'Visite',
-    addPhoto: 'Joindre une photo',
+    addPhoto: 'Photo',
     photoAttached: 'Photo jointe',
     removePhoto: 'Retirer la photo',
     photoUnreadable: 'Photo illisible. Choisissez-en une autre ou sonnez sans photo.',

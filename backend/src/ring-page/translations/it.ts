@@ -12,7 +12,7 @@ export const it: Translation = {
     noteTooLong: 'Troppo lungo: la fine sarà tagliata',
     presetDelivery: 'Consegna',
     presetVisitor: 'Visita',
-    addPhoto: 'Aggiungi foto',
+    addPhoto: 'Foto',
     photoAttached: 'Foto allegata',
     removePhoto: 'Rimuovi foto',
     photoUnreadable: 'Impossibile leggere la foto. Scegline un’altra o suona senza.',

@@ -12,7 +12,7 @@ export const tr: Translation = {
     noteTooLong: 'Çok uzun: sonu kesilecek',
     presetDelivery: 'Teslimat',
     presetVisitor: 'Ziyaretçi',
-    addPhoto: 'Fotoğraf ekle',
+    addPhoto: 'Fotoğraf',
     photoAttached: 'Fotoğraf eklendi',
     removePhoto: 'Fotoğrafı kaldır',
     photoUnreadable: 'Fotoğraf okunamadı. Başka birini seçin veya zili fotoğrafsız çalın.',

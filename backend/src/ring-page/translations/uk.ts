@@ -12,7 +12,7 @@ export const uk: Translation = {
     noteTooLong: 'Задовга: кінець буде обрізано',
     presetDelivery: 'Доставка',
     presetVisitor: 'Гість',
-    addPhoto: 'Додати фото',
+    addPhoto: 'Фото',
     photoAttached: 'Фото додано',
     removePhoto: 'Видалити фото',
     photoUnreadable: 'Не вдалося прочитати фото. Виберіть інше або подзвоніть без нього.',
