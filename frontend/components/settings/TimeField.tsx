@@ -1,0 +1,65 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { StyleSheet, View } from 'react-native';
+
+import { convertToDate, convertToTimeOfDay, formatTimeOfDay } from '../../domain/quietHours';
+import { useTimePattern } from '../../hooks/useTimePattern';
+import { getToneColors } from '../../theme/palettes';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radii, spacing } from '../../theme/tokens';
+import type { IconName } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+interface Props {
+  label: string;
+  icon: IconName;
+  /** A time of day in the form HH:MM. */
+  value: string;
+  isEditing: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+  onValueChange: (value: string) => void;
+}
+
+export function TimeField(props: Props) {
+  const { label, icon, value, isEditing, isDisabled, onPress, onValueChange } = props;
+  const { scheme, colors } = useTheme();
+  const timeText = formatTimeOfDay(value, useTimePattern());
+  const backgroundColor = isEditing ? getToneColors(colors, 'accent').tint : colors.control;
+
+  return (
+    <View>
+      <Row
+        icon={icon}
+        title={label}
+        aria-label={`${label} ${timeText}`}
+        isDisabled={isDisabled}
+        onPress={onPress}
+        accessory={
+          <View style={[styles.time, { backgroundColor }]}>
+            <Text variant="bodyStrong" color={isEditing ? 'accent' : 'text'}>
+              {timeText}
+            </Text>
+          </View>
+        }
+      />
+      {isEditing && (
+        <DateTimePicker
+          accessibilityLabel={`${label} time`}
+          mode="time"
+          display="spinner"
+          themeVariant={scheme}
+          disabled={isDisabled}
+          value={convertToDate(value)}
+          onValueChange={(_event, date) => onValueChange(convertToTimeOfDay(date))}
+          style={styles.picker}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { paddingVertical: 7, paddingHorizontal: spacing.md, borderRadius: radii.tile },
+  picker: { alignSelf: 'center' },
+});
