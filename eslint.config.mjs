@@ -11,7 +11,7 @@ function restrictImports(workspace, forbiddenWorkspaces, extraPatterns = []) {
     message: `${workspace}/ must not import from ${name}/.`,
   }));
   return {
-    files: [`${workspace}/**`],
+    files: [`${workspace}/**/*.{ts,tsx}`],
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',

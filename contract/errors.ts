@@ -6,7 +6,6 @@ export const ERROR_STATUSES = {
   dot_limit_reached: 403,
   not_active: 404,
   not_found: 404,
-  request_timeout: 408,
   reply_expired: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,

@@ -12,17 +12,24 @@ const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 export const MULTIPART_LIMITS = {
   files: 1,
   parts: 4,
-  fileSize: MAX_UPLOAD_BYTES,
-  // One extra byte lets the ring service see that the note is too long.
+  // The parser truncates at these sizes. The extra byte shows that a part is too long.
+  fileSize: MAX_UPLOAD_BYTES + 1,
   fieldSize: MAX_NOTE_BYTES + 1,
 };
 
 type Upload = Pick<RingRequest, 'note' | 'photo'>;
 
+function assertUploadSize(byteCount: number): void {
+  if (byteCount > MAX_UPLOAD_BYTES) {
+    throw new ApiError('payload_too_large', `body: exceeds ${MAX_UPLOAD_BYTES} bytes`);
+  }
+}
+
 async function readPhoto(part: MultipartFile, reserveBytes: (byteCount: number) => boolean) {
   let chunks: Buffer[] | undefined = [];
   // A dropped photo is still read to its end, because the note may follow it.
   for await (const chunk of part.file as AsyncIterable<Buffer>) {
+    assertUploadSize(part.file.bytesRead);
     if (chunks && part.file.bytesRead <= MAX_PHOTO_BYTES && reserveBytes(chunk.length)) {
       chunks.push(chunk);
     } else {
@@ -61,9 +68,7 @@ export function createUploadReader() {
     request: FastifyRequest,
     operation: (upload: Upload) => Promise<T>,
   ): Promise<T> {
-    if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES) {
-      throw new ApiError('payload_too_large', `body: exceeds ${MAX_UPLOAD_BYTES} bytes`);
-    }
+    assertUploadSize(Number(request.headers['content-length'] ?? 0));
 
     let reservedBytes = 0;
     function reserveBytes(byteCount: number): boolean {

@@ -1,0 +1,1 @@
+export { buildBackend as setup } from '../../support/backendBuild';
