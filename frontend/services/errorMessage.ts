@@ -3,10 +3,8 @@ import { DOT_LIMITS } from '@dingdot/contract/tiers';
 import { getFailureKind, type FailureKind } from './api/apiError';
 import { CloudStoreError } from './cloudStoreError';
 
-export const OFFLINE_MESSAGE = "You're offline. Try again when you're connected.";
-
 const FAILURE_MESSAGES: Record<FailureKind, string> = {
-  offline: OFFLINE_MESSAGE,
+  offline: "Couldn't reach Dingdot. Check your connection and try again.",
   unauthorized: 'Dingdot is reconnecting. Try again in a moment.',
   premiumRequired: 'This needs Premium.',
   dotLimitReached: `You can have up to ${DOT_LIMITS.premium} dots.`,

@@ -17,7 +17,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps) {
           icon="alert-circle-outline"
           tone="danger"
           title="Something went wrong"
-          message="Your doors still ring, and your rings are safe."
+          message="Your doors still ring. Nothing was lost."
           action={{ label: 'Try again', onPress: () => void retry() }}
         />
       </Screen>

@@ -28,12 +28,12 @@ const CONTENT_BY_FAILURE: Record<SessionFailure, FailureContent> = {
   cloudUnreachable: {
     icon: 'cloud-offline-outline',
     title: "Couldn't reach iCloud",
-    message: 'Check your internet connection, then try again.',
+    message: 'Check your connection, then try again.',
   },
   backendUnreachable: {
     icon: 'wifi-outline',
     title: "Couldn't reach Dingdot",
-    message: 'Check your internet connection, then try again.',
+    message: 'Check your connection, then try again.',
   },
   unreadableRecord: {
     icon: 'arrow-up-circle-outline',

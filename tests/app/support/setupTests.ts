@@ -7,9 +7,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
-jest.mock('expo-localization', () => ({
-  ...jest.requireActual('expo-localization'),
-  getCalendars: jest.fn(() => [{ timeZone: process.env.TZ, uses24hourClock: false }]),
+jest.mock('expo-localization', () => {
+  const getCalendars = jest.fn(() => [{ timeZone: process.env.TZ, uses24hourClock: false }]);
+  return { ...jest.requireActual('expo-localization'), getCalendars, useCalendars: getCalendars };
+});
+
+// The library's own mock renders a sheet's content without gestures, which need a layout.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
 }));
 
 // The test renderer has no layout, so FlashList gets an iPhone's viewport and a fixed row height.

@@ -1,0 +1,87 @@
+import { REPLY_WINDOW_MS } from '@dingdot/contract/replies';
+import { act, screen } from '@testing-library/react-native';
+
+import { sendOwnerRequest } from '../dots/dotActions';
+import { waitForIdle } from '../support/requestTracker';
+import { launchOwnerApp } from '../support/testApp';
+import { pressButton } from '../support/userActions';
+
+/** Rings while the app is terminated, so that its cache lacks the event. */
+async function ringTerminatedApp() {
+  const app = await launchOwnerApp({ dots: [{ name: 'Front' }] });
+  app.terminate();
+  const { eventId } = await app.backend.ring(app.tokens[0].token, { note: 'Parcel' });
+  const respond = (reply = null) =>
+    app.services.notificationService.respond({ eventId, dotId: app.tokens[0].dotId }, reply);
+  return { app, eventId, respond };
+}
+
+test('a tap in the running app opens the ring', async () => {
+  const { app, respond } = await ringTerminatedApp();
+  await app.launch();
+
+  act(() => respond());
+  await waitForIdle();
+
+  expect(await screen.findByRole('button', { name: 'Mark read' })).toBeOnTheScreen();
+});
+
+test('a tap from a cold start opens a ring that is not cached yet', async () => {
+  const { app, respond } = await ringTerminatedApp();
+  respond();
+
+  await app.launch();
+
+  expect(await screen.findByText('Parcel')).toBeOnTheScreen();
+});
+
+test('Back from a ring opened by a cold start leads to Dots', async () => {
+  const { app, respond } = await ringTerminatedApp();
+  respond();
+  await app.launch();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Dots' })).toBeOnTheScreen();
+});
+
+test('a tap on a deleted ring says that it is no longer available', async () => {
+  const { app, eventId, respond } = await ringTerminatedApp();
+  await sendOwnerRequest(app, 'DELETE', `/events/${eventId}`);
+  respond();
+
+  await app.launch();
+
+  expect(await screen.findByText('This ring is no longer available')).toBeOnTheScreen();
+});
+
+test('a reply action from a cold start sends the reply', async () => {
+  const { app, respond } = await ringTerminatedApp();
+  respond('on_my_way');
+
+  await app.launch();
+
+  expect((await sendOwnerRequest(app, 'GET', '/events')).events).toMatchObject([
+    { reply: 'on_my_way' },
+  ]);
+});
+
+test('a reply action without a network says that the reply was not sent', async () => {
+  const { app, respond } = await ringTerminatedApp();
+  await app.goOffline();
+  respond('on_my_way');
+
+  await app.launch();
+
+  expect(await screen.findByText(/^Reply not sent\. Couldn't reach Dingdot/)).toBeOnTheScreen();
+});
+
+test('a reply action after the reply window says that it is too late', async () => {
+  const { app, respond } = await ringTerminatedApp();
+  await app.advanceClock(REPLY_WINDOW_MS);
+  respond('on_my_way');
+
+  await app.launch();
+
+  expect(await screen.findByText(/^Reply not sent\. It's too late/)).toBeOnTheScreen();
+});
