@@ -28,13 +28,20 @@ export function createControlClient(url: string) {
     listPushes: async () => (await http.get<RecordedPush[]>('/dev/pushes')).data,
 
     /** Stops the backend's clock at `time`. */
-    setTime: async (time: Date | string) => void (await http.put('/dev/clock', { time })),
-    advanceClock: async (durationMs: number) =>
-      void (await http.post('/dev/clock/advance', { durationMs })),
+    setTime: async (time: Date | string) => {
+      await http.put('/dev/clock', { time });
+    },
+    advanceClock: async (durationMs: number) => {
+      await http.post('/dev/clock/advance', { durationMs });
+    },
 
-    addFault: async (fault: Fault) => void (await http.post('/dev/faults', fault)),
+    addFault: async (fault: Fault) => {
+      await http.post('/dev/faults', fault);
+    },
     /** Also resumes the requests that hang. */
-    clearFaults: async () => void (await http.delete('/dev/faults')),
+    clearFaults: async () => {
+      await http.delete('/dev/faults');
+    },
 
     seedOwner: async (seed: OwnerSeed) => (await http.post<SeededOwner>('/dev/owners', seed)).data,
     getPhoto: async (photo: SamplePhoto) =>
@@ -45,7 +52,8 @@ export function createControlClient(url: string) {
 
     listTokens: async (ownerToken: string) =>
       (await http.get<TokenList>('/tokens', authorize(ownerToken))).data.tokens,
-    sendPurchase: async (ownerToken: string, purchase: SignedPurchase) =>
-      void (await http.put('/subscription', purchase, authorize(ownerToken))),
+    sendPurchase: async (ownerToken: string, purchase: SignedPurchase) => {
+      await http.put('/subscription', purchase, authorize(ownerToken));
+    },
   };
 }

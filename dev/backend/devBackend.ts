@@ -2,7 +2,7 @@ import { buildApp } from '@dingdot/backend/app';
 import { createLogger } from '@dingdot/backend/core/logger';
 import { compilePageAssets } from '@dingdot/backend/ring-page/compileAssets';
 import cors from '@fastify/cors';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify from 'fastify';
 
 import { createFakeClock } from '../fakes/fakeClock';
 import { controlRoutes } from './controlRoutes';
@@ -69,7 +69,7 @@ export async function startDevBackend(options: DevBackendOptions = {}) {
   });
   const url = await server.listen({ host, port });
 
-  const appPromise: Promise<FastifyInstance> = buildApp({
+  const appPromise = buildApp({
     config: { publicUrl: options.publicUrl ?? url, ...ADDRESS_LIMITS },
     store,
     pushSender,

@@ -16,6 +16,5 @@ export async function openStorage(databaseUrl: string | undefined, logger: Logge
     throw new Error(`DATABASE_URL: cannot connect and migrate (${String(cause)})`, { cause });
   });
   const pool = createPool(databaseUrl, logger);
-  const storageId = `postgres:${new URL(databaseUrl).pathname}`;
-  return { store: createPostgresStore(pool), storageId, close: () => pool.end() };
+  return { store: createPostgresStore(pool), storageId: 'postgres', close: () => pool.end() };
 }

@@ -10,7 +10,7 @@ const PUSH_POLL_INTERVAL_MS = 500;
 
 /** `npm run dev` sets the variable. */
 export function getDevApiUrl(): string {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set: start with `npm run dev`');
   return apiUrl;
 }

@@ -7,7 +7,16 @@ import type { FakeNetworkMonitor } from './fakeNetworkMonitor';
 import { DEV_BUNDLE_ID, type FakeStoreAccount } from './fakeStoreAccount';
 import { createFaultInjector } from './faultInjector';
 
-export type PurchaseOutcome = PurchaseResult | 'refused';
+type PurchaseOutcome = PurchaseResult | 'refused';
+type RestoreOutcome = Awaited<ReturnType<Billing['restore']>>;
+
+interface BillingState {
+  products: Product[];
+  purchaseOutcome: PurchaseOutcome;
+  restoreOutcome: RestoreOutcome;
+  /** The plan of a purchase that awaits approval. */
+  pendingPeriod: BillingPeriod | null;
+}
 
 function createProduct(period: BillingPeriod, price: number): Product {
   return { id: getProductId(DEV_BUNDLE_ID, period), period, price, displayPrice: `$${price}` };
@@ -16,11 +25,11 @@ function createProduct(period: BillingPeriod, price: number): Product {
 export const FAKE_PRODUCTS = [createProduct('monthly', 1.99), createProduct('yearly', 14.99)];
 
 export function createFakeBilling(account: FakeStoreAccount, networkMonitor: FakeNetworkMonitor) {
-  const state = createStore(() => ({
+  const state = createStore<BillingState>(() => ({
     products: FAKE_PRODUCTS,
-    purchaseOutcome: 'purchased' as PurchaseOutcome,
-    restoreOutcome: 'completed' as Awaited<ReturnType<Billing['restore']>>,
-    pendingPeriod: null as BillingPeriod | null,
+    purchaseOutcome: 'purchased',
+    restoreOutcome: 'completed',
+    pendingPeriod: null,
   }));
   const faults = createFaultInjector<keyof Billing>();
   const transactionUpdates = createEmitter();
@@ -67,8 +76,7 @@ export function createFakeBilling(account: FakeStoreAccount, networkMonitor: Fak
     emitTransactionUpdate: () => transactionUpdates.emit(),
     setProducts: (products: Product[]) => state.setState({ products }),
     setPurchaseOutcome: (purchaseOutcome: PurchaseOutcome) => state.setState({ purchaseOutcome }),
-    setRestoreOutcome: (restoreOutcome: 'completed' | 'cancelled') =>
-      state.setState({ restoreOutcome }),
+    setRestoreOutcome: (restoreOutcome: RestoreOutcome) => state.setState({ restoreOutcome }),
     approvePendingPurchase: () => {
       const { pendingPeriod } = state.getState();
       if (!pendingPeriod) throw new Error('No purchase is pending');

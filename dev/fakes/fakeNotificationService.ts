@@ -1,3 +1,4 @@
+import type { PushMessage } from '@dingdot/backend/push/pushSender';
 import type { RingPushData } from '@dingdot/contract/push';
 import type { Reply } from '@dingdot/contract/replies';
 import type {
@@ -12,30 +13,33 @@ import { createFaultInjector } from './faultInjector';
 import { createRandomHex } from './randomHex';
 
 /** One call of the fake `PushSender`. */
-export interface RecordedPush {
+export interface RecordedPush extends PushMessage {
   /** Unique per call. */
   id: string;
   sentAt: string;
   /** The owner's devices at the time of the call. */
   deviceTokens: string[];
-  ownerRef: string;
-  title: string;
-  body: string;
-  eventId: string | null;
-  dotId: string | null;
+}
+
+interface NotificationState {
+  permission: NotificationPermission;
+  /** What the user chooses in the permission prompt. */
+  promptResult: 'granted' | 'denied';
+  deviceToken: string;
   badgeCount: number;
-  isMuted: boolean;
+  receivedPushIds: string[];
+  /** The content of Notification Center, oldest first. */
+  notifications: RecordedPush[];
 }
 
 export function createFakeNotificationService() {
-  const state = createStore(() => ({
-    permission: 'undetermined' as NotificationPermission,
-    promptResult: 'granted' as 'granted' | 'denied',
+  const state = createStore<NotificationState>(() => ({
+    permission: 'undetermined',
+    promptResult: 'granted',
     deviceToken: createRandomHex(64),
     badgeCount: 0,
-    receivedPushIds: [] as string[],
-    /** The content of Notification Center, oldest first. */
-    notifications: [] as RecordedPush[],
+    receivedPushIds: [],
+    notifications: [],
   }));
   const faults = createFaultInjector<keyof NotificationService>();
   const deviceTokenChanges = createEmitter();

@@ -20,7 +20,9 @@ export function PreviewPage() {
   const phoneRef = useRef<HTMLIFrameElement>(null);
   const [device, setDevice] = useState<PreviewDevice>();
   const [size, setSize] = useState<keyof typeof SCREEN_SIZES>('standard');
-  const [colorScheme, setColorScheme] = useState(useColorScheme() === 'dark' ? 'dark' : 'light');
+  const [colorScheme, setColorScheme] = useState<'dark' | 'light'>(
+    useColorScheme() === 'dark' ? 'dark' : 'light',
+  );
 
   const { width, height } = SCREEN_SIZES[size];
   const scale = Math.min(1, (useWindowDimensions().height - FRAME_MARGIN_PX) / height);

@@ -12,6 +12,8 @@ export async function openTestBackend(options: { publicUrl?: string } = {}) {
 
   return {
     ...createControlClient(url),
-    close: async () => void (await host.delete('/backends', { params: { url } })),
+    close: async () => {
+      await host.delete('/backends', { params: { url } });
+    },
   };
 }

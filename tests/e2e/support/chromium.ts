@@ -5,10 +5,10 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
 /** Returns the path of Chromium, or exits the process with a one-line message. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap((directory) =>
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : directories.flatMap((directory) =>
         EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
       );
 
