@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   texts: { gap: 2 },
-  url: { flexShrink: 1 },
+  url: { maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { sizes } from '../../theme/tokens';
+import { DISABLED_OPACITY, sizes, spacing } from '../../theme/tokens';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
@@ -9,13 +9,19 @@ export interface TextLinkProps {
   onPress: () => void;
   /** 'link' if the press leaves the app. */
   role?: 'button' | 'link';
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextLink({ label, onPress, role = 'button', style }: TextLinkProps) {
+export function TextLink({ label, onPress, role = 'button', isDisabled, style }: TextLinkProps) {
   return (
-    <PressableScale role={role} onPress={() => onPress()} style={[styles.target, style]}>
-      <Text variant="secondaryStrong" color="accent">
+    <PressableScale
+      role={role}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.target, style]}
+    >
+      <Text variant="secondaryStrong" color="accent" style={isDisabled && styles.disabled}>
         {label}
       </Text>
     </PressableScale>
@@ -23,5 +29,11 @@ export function TextLink({ label, onPress, role = 'button', style }: TextLinkPro
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
 });
