@@ -52,8 +52,13 @@ export function useRestorePurchases() {
   const container = useAppContainer();
   return useMutation({
     mutationFn: async (): Promise<'restored' | 'nothingToRestore' | 'cancelled'> => {
-      if ((await container.services.billing.restore()) === 'cancelled') return 'cancelled';
-      return (await confirmPremium(container)) ? 'restored' : 'nothingToRestore';
+      const { billing } = container.services;
+      if ((await billing.restore()) === 'cancelled') return 'cancelled';
+      if (await confirmPremium(container)) return 'restored';
+      // A failed lookup or a refused transaction must not read as "no subscription".
+      if ((await billing.entitlement()).tier === 'premium')
+        throw new ApiError('invalidTransaction');
+      return 'nothingToRestore';
     },
   });
 }

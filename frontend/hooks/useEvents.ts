@@ -64,6 +64,6 @@ export function useEvent(eventId: string): EventResult {
   }, [container, eventId]);
 
   if (event) return { status: 'ready', event };
-  if (isError || status === 'failed') return { status: 'failed', event };
-  return { status: isFetchedAfterMount && status === 'ready' ? 'unavailable' : 'loading', event };
+  if (!isFetchedAfterMount || status === 'loading') return { status: 'loading', event };
+  return { status: isError || status === 'failed' ? 'failed' : 'unavailable', event };
 }

@@ -11,7 +11,7 @@ const FAILURE_MESSAGES: Record<FailureKind, string> = {
   notActive: 'This doorbell is no longer active',
   notFound: 'This was changed or deleted on another device.',
   replyExpired: "It's too late to reply to this ring.",
-  invalidTransaction: "We couldn't activate this subscription. Try Restore purchases.",
+  invalidTransaction: "Couldn't activate this subscription. Try restoring it later.",
   rateLimited: 'Please wait a moment before ringing again',
   failed: 'Something went wrong. Try again.',
 };

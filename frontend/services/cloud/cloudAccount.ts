@@ -3,7 +3,7 @@ import type { CloudStore } from '../ports';
 import { OWNER_KEY } from './cloudRecords';
 
 /** The account status is not 'available', but the owner has not signed out. */
-export class CloudAccountPendingError extends CloudStoreError {
+class CloudAccountPendingError extends CloudStoreError {
   constructor() {
     super('notSignedIn');
   }

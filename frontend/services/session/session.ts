@@ -30,6 +30,10 @@ export function createSession(options: SessionOptions) {
   const setState = (state: SessionState) => store.setState(state, true);
   const getStatus = () => store.getState().status;
 
+  function blockSession(error: unknown) {
+    setState({ status: 'blocked', failure: classifySessionFailure(error) });
+  }
+
   /** Stops showing and loading the current owner's data. */
   async function closeOwner(status: 'welcome' | 'connecting') {
     setState({ status });
@@ -112,54 +116,57 @@ export function createSession(options: SessionOptions) {
       try {
         await resolveOwner();
       } catch (error) {
-        if (getStatus() === 'ready' && !isSignedOutError(error)) return;
-        setState({ status: 'blocked', failure: classifySessionFailure(error) });
+        if (getStatus() !== 'ready' || isSignedOutError(error)) blockSession(error);
       }
     });
   }
 
-  return {
-    verifyOwner,
-
-    /** Reads only the device, so that a returning owner waits for neither iCloud nor the backend. */
-    async restoreSession(): Promise<void> {
-      try {
-        const identity = await deviceRecords.identity.read();
-        const onboarding = await deviceRecords.onboarding.read();
-        const isOnboarded = identity && onboarding?.isComplete;
-        setState(
-          isOnboarded
-            ? { status: 'ready', ownerToken: identity.ownerToken }
-            : { status: 'welcome' },
-        );
-        verifyOwner();
-      } catch (error) {
-        setState({ status: 'blocked', failure: classifySessionFailure(error) });
-      }
-    },
-
-    connectOwner(): void {
-      setState({ status: 'connecting' });
+  /** Reads only the device, so that a returning owner waits for neither iCloud nor the backend. */
+  async function restoreSession(): Promise<void> {
+    try {
+      const identity = await deviceRecords.identity.read();
+      const onboarding = await deviceRecords.onboarding.read();
+      const isOnboarded = identity && onboarding?.isComplete;
+      setState(
+        isOnboarded ? { status: 'ready', ownerToken: identity.ownerToken } : { status: 'welcome' },
+      );
       verifyOwner();
-    },
+    } catch (error) {
+      blockSession(error);
+    }
+  }
 
-    async finishNotificationPrompt(): Promise<void> {
-      const state = store.getState();
-      if (state.status === 'notificationPrompt') await completeOnboarding(state.ownerToken);
-    },
+  function connectOwner(): void {
+    setState({ status: 'connecting' });
+    verifyOwner();
+  }
 
-    eraseOwner: () =>
-      enqueueCloudTask(async () => {
-        // Nothing is erased unless iCloud is reachable and belongs to this owner.
-        const accountId = await getSignedInAccountId(cloudStore);
-        const identity = await deviceRecords.identity.read();
-        if (getStatus() === 'welcome') return;
-        if (identity?.accountId !== accountId) throw new ApiError('unauthorized');
+  async function finishNotificationPrompt(): Promise<void> {
+    const state = store.getState();
+    if (state.status !== 'notificationPrompt') return;
+    await completeOnboarding(state.ownerToken).catch(blockSession);
+  }
 
-        await ignoreFailure('unauthorized', getOwnerApi(identity.ownerToken).deleteOwner());
-        await deviceRecords.identity.write({ ...identity, isErased: true });
-        await deleteAllRecords(cloudStore);
-        await forgetErasedOwner();
-      }),
+  async function eraseOwner(): Promise<void> {
+    // A verification that was queued earlier has finished an interrupted erasure.
+    if (getStatus() === 'welcome') return;
+
+    // Nothing is erased unless iCloud is reachable and belongs to this owner.
+    const accountId = await getSignedInAccountId(cloudStore);
+    const identity = await deviceRecords.identity.read();
+    if (identity?.accountId !== accountId) throw new ApiError('unauthorized');
+
+    await ignoreFailure('unauthorized', getOwnerApi(identity.ownerToken).deleteOwner());
+    await deviceRecords.identity.write({ ...identity, isErased: true });
+    await deleteAllRecords(cloudStore);
+    await forgetErasedOwner();
+  }
+
+  return {
+    restoreSession,
+    verifyOwner,
+    connectOwner,
+    finishNotificationPrompt,
+    eraseOwner: () => enqueueCloudTask(eraseOwner),
   };
 }

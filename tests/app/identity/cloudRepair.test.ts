@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { typeText } from '../dots/dotActions';
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
-import { pressButton } from '../support/userActions';
+import { pressButton, typeText } from '../support/userActions';
 import { countTexts, FRONT_DOT, readCloud } from './identityFixtures';
 
 async function createStudioDot() {

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@dingdot/contract/time';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { sendOwnerRequest } from '../dots/dotActions';
+import { sendOwnerRequest } from '../support/backendRequests';
 import { setRequestTimeout } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { typeText } from '../dots/dotActions';
 import { launchOwnerApp } from '../support/testApp';
-import { pressButton } from '../support/userActions';
+import { pressButton, typeText } from '../support/userActions';
 import { countTexts, FRONT_DOT, launchSecondDevice, readCloud } from './identityFixtures';
 
 /** Both devices have synced once, and neither has opened a screen other than Dots. */

@@ -1,7 +1,7 @@
 import { encodeOwnerRecord } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { screen } from '@testing-library/react-native';
 
-import { sendOwnerRequest } from '../dots/dotActions';
+import { sendOwnerRequest } from '../support/backendRequests';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
 import { countTexts, FRONT_DOT, readCloud, readOwnerToken } from './identityFixtures';

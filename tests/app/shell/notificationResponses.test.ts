@@ -1,7 +1,8 @@
+import { MIN_RING_INTERVAL_MS } from '@dingdot/contract/limits';
 import { REPLY_WINDOW_MS } from '@dingdot/contract/replies';
 import { act, screen } from '@testing-library/react-native';
 
-import { sendOwnerRequest } from '../dots/dotActions';
+import { sendOwnerRequest } from '../support/backendRequests';
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
@@ -53,6 +54,20 @@ test('a tap on a deleted ring says that it is no longer available', async () => 
   await app.launch();
 
   expect(await screen.findByText('This ring is no longer available')).toBeOnTheScreen();
+});
+
+test('a tap on a second, uncached ring shows it as loading, not as unavailable', async () => {
+  const { app, respond } = await ringTerminatedApp();
+  respond();
+  await app.launch();
+  await app.backend.addFault({ mode: 'hanging', path: '/events' });
+  await app.advanceClock(MIN_RING_INTERVAL_MS);
+  const [{ token, dotId }] = app.tokens;
+  const { eventId } = await app.backend.ring(token);
+
+  act(() => app.services.notificationService.respond({ eventId, dotId }));
+
+  expect(await screen.findByLabelText('Loading ring')).toBeOnTheScreen();
 });
 
 test('a reply action from a cold start sends the reply', async () => {

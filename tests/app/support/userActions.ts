@@ -8,6 +8,11 @@ export async function pressButton(name: string | RegExp, role = 'button') {
   await waitForIdle();
 }
 
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitForIdle();
+}
+
 export async function completeOnboarding() {
   await pressButton('Get started');
   await pressButton('Continue');

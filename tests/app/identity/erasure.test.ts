@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { fetchRingPage } from '../support/backendRequests';
+import { launchOwnerApp } from '../support/testApp';
+import { pressButton } from '../support/userActions';
+import {
+  dumpDeviceStorage,
+  FRONT_DOT,
+  launchSecondDevice,
+  readCloud,
+  readOwnerToken,
+} from './identityFixtures';
+
+const launchPhone = () => launchOwnerApp({ location: '/privacy', dots: [FRONT_DOT] });
+
+const getCloudRecords = ({ services }) => services.cloudStore.getAccount().getRecords();
+
+async function eraseData() {
+  await pressButton('Erase all my data');
+  await pressButton('Erase everything');
+}
+
+test('an erasure leaves no owner data in iCloud or on the device', async () => {
+  const phone = await launchPhone();
+
+  await eraseData();
+
+  expect(getCloudRecords(phone)).toEqual([]);
+  expect(phone.services.secretStore.getItems()).toEqual({});
+  expect(dumpDeviceStorage(phone)).not.toMatch(/Front|Parcel/);
+});
+
+test('an erasure clears the delivered notifications, the badge and the image cache', async () => {
+  const phone = await launchPhone();
+  await phone.ring(phone.tokens[0].token);
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+
+  await eraseData();
+
+  expect(phone.services.notificationService.getNotifications()).toEqual([]);
+  expect(phone.services.notificationService.getBadgeCount()).toBe(0);
+  expect(clearDiskCache).toHaveBeenCalled();
+});
+
+test('onboarding after an erasure starts with no dots', async () => {
+  await launchPhone();
+  await eraseData();
+
+  await pressButton('Get started');
+
+  expect(await screen.findByText('Add your first door')).toBeOnTheScreen();
+});
+
+test("the owner's other device returns to onboarding and uploads nothing", async () => {
+  const phone = await launchPhone();
+  const tablet = await launchSecondDevice(phone);
+  await phone.launch({ location: '/privacy' });
+  await eraseData();
+
+  await tablet.launch();
+
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  expect(getCloudRecords(tablet)).toEqual([]);
+  expect(dumpDeviceStorage(tablet)).not.toMatch(/Front|Parcel/);
+});
+
+test('an unreachable iCloud stops the erasure before the backend', async () => {
+  const phone = await launchPhone();
+  phone.services.cloudStore.faults.fail('getAccountId');
+
+  await eraseData();
+
+  expect(await fetchRingPage(phone.tokens[0].ringUrl)).toMatchObject({ status: 200 });
+});
+
+test('a backend failure stops the erasure before iCloud', async () => {
+  const phone = await launchPhone();
+  await phone.backend.addFault({ mode: 'failing', method: 'DELETE', error: 'internal_error' });
+
+  await eraseData();
+
+  expect(readCloud(phone)).toMatchObject({
+    ownerToken: phone.ownerToken,
+    dots: [{ name: 'Front' }],
+  });
+});
+
+test('a retry after an iCloud failure completes the erasure', async () => {
+  const phone = await launchPhone();
+  phone.services.cloudStore.faults.fail('deleteRecord');
+  await eraseData();
+  phone.services.cloudStore.faults.clear();
+
+  await pressButton('Erase everything');
+
+  expect(getCloudRecords(phone)).toEqual([]);
+});
+
+test('a restart after an iCloud failure completes the erasure and registers no owner', async () => {
+  const phone = await launchPhone();
+  phone.services.cloudStore.faults.fail('deleteRecord');
+  await eraseData();
+  phone.terminate();
+  phone.services.cloudStore.faults.clear();
+
+  await phone.launch();
+
+  expect(getCloudRecords(phone)).toEqual([]);
+  expect(await readOwnerToken(phone)).toBeUndefined();
+});
