@@ -1,0 +1,114 @@
+import { DAY_MS, MINUTE_MS } from '@dingdot/contract/time';
+import { screen } from '@testing-library/react-native';
+
+import { pressButton } from '../support/userActions';
+import { fetchRingPage, INACTIVE_PAGE, launchDotScreen, sendOwnerRequest } from './dotHelpers';
+
+test('the pass card shows the token version and masks the ring URL', async () => {
+  const app = await launchDotScreen({
+    tier: 'premium',
+    dots: [{ name: 'Front', tokenVersion: 2 }],
+  });
+  const { token } = app.tokens[0];
+
+  expect(await screen.findByText('Token v2')).toBeOnTheScreen();
+  expect(
+    screen.getByText(`/r/${token.slice(0, 4)}••••${token.slice(-4)}`, { exact: false }),
+  ).toBeOnTheScreen();
+  expect(screen.queryAllByText(token, { exact: false })).toHaveLength(0);
+});
+
+test('Pause makes the ring URL inactive', async () => {
+  const { tokens } = await launchDotScreen({ dots: [{ name: 'Front' }] });
+
+  await pressButton('Pause');
+
+  expect(await screen.findByText('Paused')).toBeOnTheScreen();
+  expect(await fetchRingPage(tokens[0].ringUrl)).toEqual(INACTIVE_PAGE);
+});
+
+test('Resume makes a paused dot active', async () => {
+  await launchDotScreen({ dots: [{ name: 'Front', status: 'paused' }] });
+
+  await pressButton(/Resume/);
+
+  expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+test('on free, Resume opens the Paywall while another dot is active', async () => {
+  const dots = [{ name: 'Front', status: 'paused' as const }, { name: 'Studio' }];
+  await launchDotScreen({ tier: 'expired', dots });
+
+  await pressButton(/Resume/);
+
+  expect(await screen.findByText('Dingdot Premium')).toBeOnTheScreen();
+});
+
+test('a failed Pause shows the error and leaves the dot active', async () => {
+  const { backend } = await launchDotScreen({ dots: [{ name: 'Front' }] });
+  await backend.addFault({ mode: 'failing', method: 'PATCH' });
+
+  await pressButton('Pause');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/try again/i);
+  expect(screen.getByText('Active')).toBeOnTheScreen();
+});
+
+test('a dot that has never rung says so', async () => {
+  await launchDotScreen({ dots: [{ name: 'Front' }] });
+
+  expect(await screen.findByText('No rings yet')).toBeOnTheScreen();
+});
+
+test('on free, a dot with only older rings has no recent rings', async () => {
+  await launchDotScreen({ dots: [{ name: 'Front', events: [{ ageMs: 8 * DAY_MS }] }] });
+
+  expect(await screen.findByText('No recent rings')).toBeOnTheScreen();
+});
+
+test('the three newest rings are listed', async () => {
+  const events = [1, 2, 3, 4].map((age) => ({ ageMs: age * MINUTE_MS, note: `Note ${age}` }));
+
+  await launchDotScreen({ dots: [{ name: 'Front', events }] });
+
+  const notes = await screen.findAllByText(/^Note/);
+  expect(notes.map(({ props }) => props.children)).toEqual(['Note 1', 'Note 2', 'Note 3']);
+});
+
+test('"See all" opens the Log filtered to this dot', async () => {
+  const dots = [
+    { name: 'Front', events: [{ note: 'Parcel' }] },
+    { name: 'Studio', events: [{ note: 'Flowers' }] },
+  ];
+  await launchDotScreen({ tier: 'premium', dots });
+
+  await pressButton('See all');
+
+  expect(await screen.findByRole('heading', { name: 'Log' })).toBeOnTheScreen();
+  expect(await screen.findByText('Parcel')).toBeOnTheScreen();
+  expect(screen.queryAllByText('Flowers')).toHaveLength(0);
+});
+
+test('offline, only Show QR stays enabled, and the reason is shown', async () => {
+  const app = await launchDotScreen({ tier: 'premium', dots: [{ name: 'Front' }] });
+
+  await app.goOffline();
+
+  expect(screen.getByText('Reconnect to write a tag or change this dot')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Write NFC tag' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /Rotate token/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Show QR' })).toBeEnabled();
+});
+
+test('a dot that another device deletes is shown as deleted', async () => {
+  const app = await launchDotScreen({ dots: [{ name: 'Front' }] });
+  const { dotId } = app.tokens[0];
+  const cloudAccount = app.services.cloudStore.getAccount();
+  await sendOwnerRequest(app, 'DELETE', `/dots/${dotId}`);
+  cloudAccount.removeRecord(cloudAccount.getRecords().find(({ key }) => key.includes(dotId)).key);
+
+  await app.foreground();
+
+  expect(await screen.findByText('This dot was deleted')).toBeOnTheScreen();
+});

@@ -1,0 +1,100 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { waitForIdle } from '../support/requestTracker';
+import { pressButton } from '../support/userActions';
+import { fetchRingPage, INACTIVE_PAGE, launchDotScreen } from './dotHelpers';
+
+const WARNING = 'Existing stickers and printed codes will stop working';
+
+async function openConfirmation() {
+  const app = await launchDotScreen({ tier: 'premium', dots: [{ name: 'Front' }] });
+  await pressButton(/Rotate token/);
+  await screen.findByText(WARNING);
+  return { ...app, getToken: async () => (await app.backend.listTokens(app.ownerToken))[0] };
+}
+
+/** The row behind the sheet has the same title, but no label. */
+function pressConfirm() {
+  fireEvent.press(screen.getByLabelText('Rotate token'));
+}
+
+async function confirmRotation() {
+  pressConfirm();
+  await waitForIdle();
+}
+
+test('Acceptance check 5: after a rotation, the old URL is inactive and the new one rings', async () => {
+  const app = await openConfirmation();
+
+  await confirmRotation();
+
+  expect(await fetchRingPage(app.tokens[0].ringUrl)).toEqual(INACTIVE_PAGE);
+  await app.ring((await app.getToken()).token, { note: 'Parcel' });
+  expect(await screen.findByText('Parcel')).toBeOnTheScreen();
+});
+
+test('a rotation leads to the NFC sheet, which writes the new URL', async () => {
+  const app = await openConfirmation();
+  await confirmRotation();
+  await screen.findByText('Hold phone near the sticker');
+
+  const tag = app.services.tagWriter.presentTag();
+
+  await screen.findByText('Tag ready');
+  expect(tag.url).toBe((await app.getToken()).ringUrl);
+});
+
+test('without NFC, a rotation leads to the QR screen', async () => {
+  const { services } = await openConfirmation();
+  services.tagWriter.setSupported(false);
+
+  await confirmRotation();
+
+  expect(await screen.findByRole('img', { name: 'QR code for Front' })).toBeOnTheScreen();
+});
+
+test('after a rotation, the detail screen has the new version and a reminder', async () => {
+  await openConfirmation();
+
+  await confirmRotation();
+
+  expect(await screen.findByText('Token v2')).toBeOnTheScreen();
+  expect(screen.getByText(/^Replace the sticker and any printed code/)).toBeOnTheScreen();
+});
+
+test('Cancel keeps the token', async () => {
+  const app = await openConfirmation();
+
+  await pressButton('Cancel');
+
+  expect(screen.queryAllByText(WARNING)).toHaveLength(0);
+  expect((await app.getToken()).version).toBe(1);
+});
+
+test('a rotation in progress cannot be cancelled', async () => {
+  const { backend } = await openConfirmation();
+  await backend.addFault({ mode: 'hanging', path: '/rotate' });
+
+  pressConfirm();
+
+  expect(await screen.findByRole('button', { name: 'Rotate token', busy: true })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
+test('a failed rotation shows the error in the confirmation', async () => {
+  const { backend } = await openConfirmation();
+  await backend.addFault({ mode: 'failing', path: '/rotate' });
+
+  await confirmRotation();
+
+  expect(await screen.findByText(/try again/i)).toBeOnTheScreen();
+  expect(screen.getByText(WARNING)).toBeOnTheScreen();
+});
+
+test('on free, Rotate token opens the Paywall', async () => {
+  await launchDotScreen({ dots: [{ name: 'Front' }] });
+
+  await pressButton(/Rotate token/);
+
+  expect(await screen.findByText('Dingdot Premium')).toBeOnTheScreen();
+});
