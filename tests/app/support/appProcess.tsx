@@ -6,7 +6,7 @@ import { act, render } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { AppState } from 'react-native';
 
-export const routeContext = getMockContext(path.join(__dirname, '../../../frontend/app'));
+const routeContext = getMockContext(path.join(__dirname, '../../../frontend/app'));
 
 // Compiling the screens here keeps it out of the first test's timeout.
 routeContext.keys().forEach((key) => routeContext(key));
