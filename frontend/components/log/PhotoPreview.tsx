@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
+import { Image, type ImageLoadEventData } from 'expo-image';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
@@ -14,19 +14,26 @@ import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
 
-/** A phone camera's ratio. It is constant, so the replies stay still when the photo arrives. */
-const FRAME_ASPECT_RATIO = 4 / 3;
+/** Leaves the replies in view on a small phone, and keeps them still when the photo arrives. */
+const WINDOW_HEIGHT_SHARE = 0.3;
 
-/** Shows the whole photo. Its blurred thumbnail fills the rest of the frame. */
+/** A landscape photo fills the frame. Any other is shown whole, over its blurred thumbnail. */
 export function PhotoPreview({ eventId, onPress }: { eventId: string; onPress: () => void }) {
   const photoSource = usePhotoSource(eventId, 'photo');
   const thumbnailSource = usePhotoSource(eventId, 'thumbnail');
   const isOffline = useIsOffline();
+  const minHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [isLandscape, setIsLandscape] = useState(true);
+
+  function showPhoto({ source }: ImageLoadEventData) {
+    setIsLandscape(source.width > source.height);
+    setStatus('loaded');
+  }
 
   if (status === 'failed') {
     return (
-      <Card style={[styles.frame, styles.failure]}>
+      <Card style={[styles.frame, styles.failure, { minHeight }]}>
         <IconTile icon={isOffline ? 'cloud-offline-outline' : 'image-outline'} tone="neutral" />
         <Text variant="secondary" color="textSecondary" isCentered>
           {isOffline ? "The photo will load when you're back online" : "Couldn't load the photo"}
@@ -46,15 +53,15 @@ export function PhotoPreview({ eventId, onPress }: { eventId: string; onPress: (
       disabled={isLoading}
       onPress={onPress}
     >
-      <Card accessibilityIgnoresInvertColors style={styles.frame}>
+      <Card accessibilityIgnoresInvertColors style={[styles.frame, { minHeight }]}>
         <Image source={thumbnailSource} blurRadius={24} style={styles.backdrop} />
         <Image
           accessibilityLabel="Visitor's photo"
           source={photoSource}
-          contentFit="contain"
-          onLoad={() => setStatus('loaded')}
+          contentFit={isLandscape ? 'cover' : 'contain'}
+          onLoad={showPhoto}
           onError={() => setStatus('failed')}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, isLoading && styles.transparent]}
         />
         {isLoading ? (
           <View style={styles.badge}>
@@ -71,9 +78,10 @@ export function PhotoPreview({ eventId, onPress }: { eventId: string; onPress: (
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: FRAME_ASPECT_RATIO, alignItems: 'center', justifyContent: 'center' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
   // Larger than the frame, which hides the edges of the blur.
   backdrop: { position: 'absolute', inset: -48 },
+  transparent: { opacity: 0 },
   failure: { gap: spacing.md, padding: spacing.lg },
   retry: { marginVertical: -spacing.md },
   badge: {

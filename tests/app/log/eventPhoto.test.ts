@@ -6,8 +6,8 @@ import { launchEventDetail } from './logSupport';
 const FULL_SIZE_PHOTO = "Visitor's photo at full size";
 
 /** The native image view does not load anything in tests, so they send its events. */
-function emitPhotoEvent(eventName: 'load' | 'error') {
-  fireEvent(screen.getByLabelText("Visitor's photo"), eventName, { nativeEvent: {} });
+function emitPhotoEvent(eventName: 'load' | 'error', source = { width: 1600, height: 1200 }) {
+  fireEvent(screen.getByLabelText("Visitor's photo"), eventName, { nativeEvent: { source } });
 }
 
 describe("a ring's photo", () => {
@@ -15,6 +15,14 @@ describe("a ring's photo", () => {
     await launchEventDetail({ photo: 'parcel' });
 
     expect(screen.getByRole('button', { name: 'Loading photo', busy: true })).toBeOnTheScreen();
+  });
+
+  it('is not cropped if it is a portrait', async () => {
+    await launchEventDetail({ photo: 'parcel' });
+
+    emitPhotoEvent('load', { width: 1200, height: 1600 });
+
+    expect(screen.getByLabelText("Visitor's photo")).toHaveProp('contentFit', 'contain');
   });
 
   it('opens at full size once it has loaded', async () => {
