@@ -16,7 +16,7 @@ test('Acceptance check 5: after a rotation, the old URL is inactive and the new 
     beforeLaunch: ({ tagWriter }) => tagWriter.setSupported(false),
   });
 
-  await page.getByRole('button', { name: 'Old stickers and codes stop working' }).click();
+  await page.getByRole('button', { name: 'Turn off old stickers and codes' }).click();
   await getButton(page, 'Rotate token').click();
   const newUrl = await scanQrCode(page, 'Front');
 
