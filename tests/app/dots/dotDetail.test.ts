@@ -1,8 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@dingdot/contract/time';
 import { screen } from '@testing-library/react-native';
 
+import { fetchRingPage, INACTIVE_PAGE, sendOwnerRequest } from '../support/backendRequests';
 import { pressButton } from '../support/userActions';
-import { fetchRingPage, INACTIVE_PAGE, launchDotScreen, sendOwnerRequest } from './dotHelpers';
+import { launchDotScreen } from './launchDotScreen';
 
 test('the pass card shows the token version and masks the ring URL', async () => {
   const app = await launchDotScreen({

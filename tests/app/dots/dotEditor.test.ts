@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { fetchRingPage, INACTIVE_PAGE, sendOwnerRequest } from '../support/backendRequests';
 import { launchOwnerApp } from '../support/testApp';
-import { pressButton } from '../support/userActions';
-import {
-  fetchRingPage,
-  INACTIVE_PAGE,
-  launchDotScreen,
-  sendOwnerRequest,
-  typeText,
-} from './dotHelpers';
+import { pressButton, typeText } from '../support/userActions';
+import { launchDotScreen } from './launchDotScreen';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 

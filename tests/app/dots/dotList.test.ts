@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@dingdot/contract/time';
 import { APP_SETTINGS_URL } from '@dingdot/dev/fakes/fakeSystemSettings';
 import { screen } from '@testing-library/react-native';
 
+import { fetchRingPage, INACTIVE_PAGE } from '../support/backendRequests';
 import { launchOwnerApp, setUpFreshInstall, setUpOwner } from '../support/testApp';
-import { completeOnboarding, pressButton } from '../support/userActions';
-import { fetchRingPage, INACTIVE_PAGE, typeText } from './dotHelpers';
+import { completeOnboarding, pressButton, typeText } from '../support/userActions';
 
 const THREE_DOTS = [{ name: 'Front' }, { name: 'Studio' }, { name: 'Gate' }];
 const TEN_DOTS = Array.from({ length: 10 }, (_, index) => ({ name: `Unit ${index + 1}` }));

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { sendOwnerRequest } from '../support/backendRequests';
 import { setUpOwner } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { sendOwnerRequest } from './dotHelpers';
 
 /** Launches the app with a dot that iCloud has and the backend has never seen. */
 async function launchWithUnknownDot() {

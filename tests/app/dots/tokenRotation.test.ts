@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { fetchRingPage, INACTIVE_PAGE } from '../support/backendRequests';
 import { waitForIdle } from '../support/requestTracker';
 import { pressButton } from '../support/userActions';
-import { fetchRingPage, INACTIVE_PAGE, launchDotScreen } from './dotHelpers';
+import { launchDotScreen } from './launchDotScreen';
 
 const WARNING = 'Existing stickers and printed codes will stop working';
 
