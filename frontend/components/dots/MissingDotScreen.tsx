@@ -26,7 +26,7 @@ export function MissingDotScreen({ kind, status }: Props) {
         <EmptyState
           tone="neutral"
           title="This dot was deleted"
-          message="Its stickers and printed codes no longer ring."
+          message="Its stickers and codes no longer ring."
           action={{
             label: 'Go to Dots',
             variant: 'secondary',

@@ -19,6 +19,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
 
   return (
     <NativeText
+      // Avoids a single word on the last line.
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / font.fontSize)}
       style={[font, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...props}
