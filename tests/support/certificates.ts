@@ -11,7 +11,7 @@ export function generateKeyPair(namedCurve = 'P-256') {
   return crypto.subtle.generateKey({ name: 'ECDSA', namedCurve }, true, ['sign', 'verify']);
 }
 
-export function exportPrivateKey(key: CryptoKey): string {
+function exportPrivateKey(key: CryptoKey): string {
   return KeyObject.from(key).export({ type: 'pkcs8', format: 'pem' }).toString();
 }
 

@@ -5,7 +5,7 @@ import pg from 'pg';
 const SERVER_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
-export async function queryDatabase(url: string, text: string, values?: unknown[]) {
+async function queryDatabase(url: string, text: string, values?: unknown[]) {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {

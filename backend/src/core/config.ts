@@ -20,15 +20,12 @@ function isAddressRange(text: string): boolean {
   return isIP(text) !== 0 || z.union([z.cidrv4(), z.cidrv6()]).safeParse(text).success;
 }
 
-function readSigningKey(path: string, context: z.RefinementCtx): string {
+function isSigningKeyFile(path: string): boolean {
   try {
-    const pem = readFileSync(path, 'utf8');
-    if (createPrivateKey(pem).asymmetricKeyDetails?.namedCurve === 'prime256v1') return pem;
-    context.addIssue(`${path} is not a P-256 key`);
-  } catch (error) {
-    context.addIssue(`cannot read a private key from ${path} (${String(error)})`);
+    return createPrivateKey(readFileSync(path)).asymmetricKeyDetails?.namedCurve === 'prime256v1';
+  } catch {
+    return false;
   }
-  return z.NEVER;
 }
 
 const requiredSchema = z.string('is required');
@@ -60,7 +57,10 @@ const environmentSchema = z
       .string()
       .regex(/^[A-Za-z0-9.-]+$/, 'must contain only letters, digits, "." and "-"')
       .default('app.dingdot'),
-    APNS_KEY_FILE: requiredSchema.transform(readSigningKey),
+    APNS_KEY_FILE: requiredSchema.refine(
+      isSigningKeyFile,
+      'must be the path of a readable .p8 file with a P-256 key',
+    ),
     APNS_KEY_ID: appleIdSchema,
     APNS_TEAM_ID: appleIdSchema,
     APNS_PRODUCTION_URL: originSchema.default('https://api.push.apple.com'),
@@ -101,7 +101,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv) {
       requestLimitPerMinute: variables.REQUEST_LIMIT_PER_MINUTE,
     } satisfies AppConfig,
     apns: {
-      key: variables.APNS_KEY_FILE,
+      key: readFileSync(variables.APNS_KEY_FILE, 'utf8'),
       keyId: variables.APNS_KEY_ID,
       teamId: variables.APNS_TEAM_ID,
       bundleId: variables.BUNDLE_ID,

@@ -6,7 +6,7 @@ import type { SubscriptionRecord } from '@dingdot/backend/subscriptions/subscrip
 import type { TokenRecord } from '@dingdot/backend/tokens/tokenRepository';
 
 /** Rows are replaced and never mutated, so a row that a caller holds is a snapshot. */
-export class MemoryTable<Row> extends Map<string, Row> {
+class MemoryTable<Row> extends Map<string, Row> {
   filterRows(predicate: (row: Row) => boolean): Row[] {
     return [...this.values()].filter(predicate);
   }
