@@ -4,7 +4,7 @@ import { VISITOR_STATES } from '../e2e/visitor/support/visitorStates';
 import { captureScreen, SMALL_SCREEN } from './support/captureScreen';
 
 const ARTICLES = ['home', 'privacy', 'terms'];
-const LONGEST_NAME = 'Wolfeschlegelstein Workshop, Back Door 2';
+const LONGEST_NAME = 'Woodworking Workshop, Courtyard Entrance';
 
 for (const [name, enterState] of Object.entries(VISITOR_STATES)) {
   test(`visitor ${name}`, async ({ page, backend, visitor, openDot, outage }) => {

@@ -3,7 +3,7 @@ import type { ReplyStatus, RingReceipt } from '@dingdot/contract/schemas/rings';
 
 import { sendRequest } from './http';
 
-export interface RingContent {
+interface RingContent {
   note: string;
   photo: Blob | null;
 }
@@ -28,15 +28,21 @@ function getIdempotencyKey(content: RingContent): string {
   return unconfirmedRing.idempotencyKey;
 }
 
-export async function sendRing(content: RingContent): Promise<RingOutcome> {
-  const body = new FormData();
-  body.append('note', content.note);
-  if (content.photo) body.append('photo', content.photo, 'photo.jpg');
+/** The backend parses JSON much faster than multipart, so only a photo is sent as multipart. */
+function createBody({ note, photo }: RingContent): Blob | FormData {
+  if (!photo) return new Blob([JSON.stringify({ note })], { type: 'application/json' });
 
+  const form = new FormData();
+  form.append('note', note);
+  form.append('photo', photo, 'photo.jpg');
+  return form;
+}
+
+export async function sendRing(content: RingContent): Promise<RingOutcome> {
   const response = await sendRequest(`/ring/${token}`, {
     method: 'POST',
     headers: { 'Idempotency-Key': getIdempotencyKey(content) },
-    body,
+    body: createBody(content),
   });
   switch (response?.status) {
     case 201:

@@ -21,17 +21,21 @@
   outline-offset: -1px;
 }
 
-textarea {
+#note {
   display: block;
   width: 100%;
-  padding: 12px 16px 0;
+  min-height: 2.75rem;
+  max-height: 5.5rem;
+  margin-top: 12px;
+  padding: 0 16px;
+  field-sizing: content;
   outline: none;
   background: none;
   resize: none;
 }
 
 /* An empty field with dir="auto" is left-to-right, which would misplace an Arabic placeholder. */
-textarea:placeholder-shown {
+#note:placeholder-shown {
   direction: inherit;
 }
 

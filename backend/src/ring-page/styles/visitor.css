@@ -18,6 +18,10 @@
   letter-spacing: 0;
 }
 
+:is(:lang(ar), :lang(hi)) h1 {
+  line-height: 1.45;
+}
+
 body {
   max-width: 28rem;
 }

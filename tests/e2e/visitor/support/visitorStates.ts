@@ -22,13 +22,14 @@ async function ringUntilText({ page, visitor }: Context, text: string) {
   await expect(page.getByText(text)).toBeVisible();
 }
 
-/** Blocks only the page's script: axe cannot run where JavaScript is disabled altogether. */
-async function blockPageScript(page: Page) {
-  await page.route('**/r/*', async (route) => {
-    const response = await route.fetch();
-    const headers = { ...response.headers(), 'content-security-policy': "script-src 'none'" };
-    await route.fulfill({ response, headers });
-  });
+/** Enables JavaScript again after `navigate`, because axe cannot run without it. */
+async function loadWithoutJavaScript(page: Page, navigate: () => Promise<unknown>) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setScriptExecutionDisabled', { value: true });
+  await navigate();
+  await page.waitForLoadState();
+  await session.send('Emulation.setScriptExecutionDisabled', { value: false });
+  await expect(page.getByRole('button', { name: 'Change language' })).toBeVisible();
 }
 
 /** Each function brings the page into its state. Shared by the axe tests and the screenshots. */
@@ -98,17 +99,14 @@ export const VISITOR_STATES: Record<string, (context: Context) => Promise<unknow
     await openDot();
   },
 
-  'no-javascript': async ({ page, openDot }) => {
-    await blockPageScript(page);
-    await openDot(DOT);
-  },
-  'no-javascript-outage': async (context) => {
-    await blockPageScript(context.page);
-    await context.openDot(DOT);
-    await context.visitor.noteField.fill(NOTE);
-    await context.outage.start();
-    await ringUntilText(context, FAILED_TEXT);
-  },
+  'no-javascript': ({ page, openDot }) => loadWithoutJavaScript(page, () => openDot(DOT)),
+  'no-javascript-outage': (context) =>
+    loadWithoutJavaScript(context.page, async () => {
+      await context.openDot(DOT);
+      await context.visitor.noteField.fill(NOTE);
+      await context.outage.start();
+      await ringUntilText(context, FAILED_TEXT);
+    }),
 
   home: ({ page, backend }) => page.goto(backend.url),
   privacy: ({ page, backend }) => page.goto(`${backend.url}/privacy`),
