@@ -37,7 +37,7 @@ const FAILURE_HINTS: Record<TagFailure, { icon: IconName; message: string }> = {
   },
   failed: {
     icon: 'alert-outline',
-    message: 'Move the sticker away from metal, then try again.',
+    message: 'Metal or a thick phone case can block it. Move it clear of both, then try again.',
   },
 };
 
@@ -63,14 +63,14 @@ function getMessageProps(step: TagStep): ComponentProps<typeof SheetMessage> {
       return {
         title: 'Lock this sticker for good?',
         message:
-          "Nobody can rewrite it afterwards, not even you. If you rotate the token, you'll need a new sticker.",
+          "Nobody can rewrite it, not even you. If you rotate the token, you'll need a new sticker.",
         icon: 'lock-closed-outline',
         tone: 'warning',
       };
     case 'locked':
       return {
         title: TAG_LOCKED_MESSAGE,
-        message: 'Visitors can tap it to ring, and nobody can rewrite it.',
+        message: 'Visitors can tap it to ring as before, and nobody can rewrite it.',
         icon: 'lock-closed-outline',
         tone: 'success',
         ringSize: LARGE_RING_SIZE,

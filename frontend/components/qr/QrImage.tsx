@@ -8,7 +8,7 @@ import { getCodeSize } from './qrGeometry';
 import { RingCode } from './RingCode';
 
 /** In points. The PNG has this size times the display's scale. */
-const IMAGE_SIZE = { width: 1024, height: 1280 };
+const IMAGE_SIZE = { width: 1024, height: 1312 };
 const CENTER_X = IMAGE_SIZE.width / 2;
 const NAME_BOX = { width: 880, centerY: 1090, maxFontSize: 92 };
 
@@ -33,11 +33,16 @@ export function QrImage({ ref, name, ringUrl }: Props) {
         <Rect {...IMAGE_SIZE} fill={brand.white} />
         <G fill={brand.black} fontFamily="System" textAnchor="middle">
           {lines.map(({ text, baselineY }) => (
-            <Text key={baselineY} x={CENTER_X} y={baselineY} fontSize={fontSize} fontWeight="700">
+            <Text
+              key={baselineY}
+              transform={`translate(${CENTER_X} ${baselineY})`}
+              fontSize={fontSize}
+              fontWeight="700"
+            >
               {text}
             </Text>
           ))}
-          <Text x={CENTER_X} y={1212} fontSize={42}>
+          <Text transform={`translate(${CENTER_X} 1220)`} fontSize={42}>
             Scan to ring
           </Text>
         </G>

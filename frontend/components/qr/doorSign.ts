@@ -40,7 +40,7 @@ export async function renderDoorSign(name: string, ringUrl: string): Promise<str
     <g fill="none" stroke="${brand.black}">
       <rect x="42" y="42" width="528" height="708" rx="32" stroke-width="2.5" />
       <path d="M84 580h196M332 580h196" stroke-width="0.75" />
-      <circle cx="146" cy="660" r="54" stroke-width="1.5" stroke-dasharray="5 4.98" />
+      <circle cx="160" cy="662" r="54" stroke-width="1.5" stroke-dasharray="5 4.98" />
     </g>
 
     <g font-size="${fontSize}" font-weight="700">${nameSvg}</g>
@@ -49,15 +49,15 @@ export async function renderDoorSign(name: string, ringUrl: string): Promise<str
     <svg x="141" y="238" width="330" height="330">${codeSvg}</svg>
     <text x="306" y="584" font-size="15">or</text>
 
-    <g transform="translate(122 627)">
+    <g transform="translate(136 629)">
       <circle cx="24" cy="24" r="7.5" />
       <path d="${INNER_ARCS}${OUTER_ARCS}" fill="none" stroke="${brand.black}" stroke-width="3.2" stroke-linecap="round" />
     </g>
-    <text x="146" y="690" font-size="10">Sticker here</text>
+    <text x="160" y="692" font-size="10">Sticker here</text>
     <g text-anchor="start">
-      <text x="224" y="646" font-size="21" font-weight="700">Tap the sticker</text>
-      <text x="224" y="670" font-size="15">Hold the top of your phone against it.</text>
-      <text x="224" y="691" font-size="15">No app or account needed.</text>
+      <text x="238" y="648" font-size="21" font-weight="700">Tap the sticker</text>
+      <text x="238" y="672" font-size="15">Hold your unlocked phone against it.</text>
+      <text x="238" y="693" font-size="15">No app or account needed.</text>
     </g>
   </svg>
 </body>

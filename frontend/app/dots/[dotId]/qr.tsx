@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MissingDotScreen } from '../../../components/dots/MissingDotScreen';
 import { QrActions } from '../../../components/qr/QrActions';
@@ -24,26 +24,32 @@ export default function QrScreen() {
           icon="qr-code-outline"
           tone="warning"
           title="Needs a new code"
-          message="This dot has no code that rings. Open it to create one."
+          message="Its old code no longer rings. Open the dot to create a new one."
           action={{ label: 'Open dot', onPress: () => router.dismissTo(`/dots/${dotId}`) }}
         />
       </Screen>
     );
   }
 
+  const isPaused = dot.status === 'paused';
   return (
     <Screen kind="modal" title="QR code" footer={<QrActions name={name} ringUrl={ringUrl} />}>
-      {dot.status === 'paused' && (
-        <Banner icon="pause-circle-outline" title="Paused. It won't ring until you resume." />
-      )}
-      <QrCard name={name} ringUrl={ringUrl} />
-      <Text variant="secondary" color="textSecondary" isCentered style={styles.hint}>
-        Anyone who has this code can ring. Put it at eye level, next to the sticker.
-      </Text>
+      <View style={styles.content}>
+        {isPaused && (
+          <Banner icon="pause-circle-outline" title="Paused. It won't ring until you resume." />
+        )}
+        <QrCard name={name} ringUrl={ringUrl} />
+        {!isPaused && (
+          <Text variant="secondary" color="textSecondary" isCentered style={styles.hint}>
+            Anyone who has this code can ring. Put it at eye level, next to the sticker.
+          </Text>
+        )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  hint: { marginTop: spacing.xs, paddingHorizontal: spacing.xxl },
 });
