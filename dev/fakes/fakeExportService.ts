@@ -23,6 +23,10 @@ export function createFakeExportService() {
     shareFile: (file) => recordExport('shareFile', { kind: 'file', ...file }),
     sharePdf: ({ name, html }) => recordExport('sharePdf', { kind: 'pdf', name, html }),
     printHtml: (html) => recordExport('printHtml', { kind: 'print', html }),
+    async deleteExports() {
+      await faults.intercept('deleteExports');
+      recordedExports.length = 0;
+    },
   };
 
   return {

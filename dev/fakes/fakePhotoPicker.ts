@@ -13,6 +13,7 @@ export function createFakePhotoPicker() {
       await faults.intercept('pickPhoto');
       return photo;
     },
+    deletePhoto: () => faults.intercept('deletePhoto'),
     setPhoto: (nextPhoto: PickedPhoto | null) => {
       photo = nextPhoto;
     },

@@ -24,7 +24,10 @@ interface FakeServicesOptions {
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
-/** Returns one simulated iPhone: a fresh install, online, signed in to iCloud and on free. */
+/**
+ * Returns one simulated iPhone: a fresh install, online, signed in to iCloud and on free. Whoever
+ * renders the app adds `TimePicker`, so that this module also loads in Node.
+ */
 export function createFakeServices({
   apiUrl,
   clock = createFakeClock(),
@@ -46,5 +49,5 @@ export function createFakeServices({
     secretStore: createFakeKeyValueStore(KEYCHAIN_KEY_PATTERN),
     systemSettings: createFakeSystemSettings(),
     tagWriter: createFakeTagWriter(),
-  } satisfies Services;
+  } satisfies Omit<Services, 'TimePicker'>;
 }

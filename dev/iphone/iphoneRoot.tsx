@@ -1,6 +1,7 @@
 import { createExpoExportService } from '@dingdot/frontend/services/adapters/expoExportService';
-import { expoPhotoPicker } from '@dingdot/frontend/services/adapters/expoPhotoPicker';
+import { createExpoPhotoPicker } from '@dingdot/frontend/services/adapters/expoPhotoPicker';
 import { expoSystemSettings } from '@dingdot/frontend/services/adapters/expoSystemSettings';
+import { NativeTimePicker } from '@dingdot/frontend/services/adapters/NativeTimePicker';
 import { createNfcTagWriter } from '@dingdot/frontend/services/adapters/nfcTagWriter';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
@@ -20,7 +21,7 @@ async function restartWithScenario(scenarioId: ScenarioId) {
 
 /**
  * iCloud, the App Store and push stay fake, so they need no setup in Apple's portals. NFC, the
- * share sheet, the photo library and links are real. The developer menu lists the scenarios.
+ * share sheet, the pickers and links are real. The developer menu lists the scenarios.
  */
 export async function loadIphoneRoot(): Promise<ComponentType> {
   await registerDevMenuItems(
@@ -40,9 +41,10 @@ export async function loadIphoneRoot(): Promise<ComponentType> {
   const services = {
     ...fakes,
     exportService: createExpoExportService(),
-    photoPicker: expoPhotoPicker,
+    photoPicker: createExpoPhotoPicker(),
     systemSettings: expoSystemSettings,
     tagWriter: (await fakes.tagWriter.isSupported()) ? createNfcTagWriter() : fakes.tagWriter,
+    TimePicker: NativeTimePicker,
   };
 
   return function IphoneRoot() {

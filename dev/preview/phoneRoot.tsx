@@ -8,6 +8,7 @@ import { parseScenarioId } from '../scenarios/scenarioTitles';
 import { connectBrowserEffects, reactivateApp } from './browserEffects';
 import { DEVICE_READY_MESSAGE } from './previewWindow';
 import { SystemBars } from './SystemBars';
+import { TimeWheel } from './TimeWheel';
 
 export async function loadPhoneRoot(): Promise<ComponentType> {
   document.documentElement.classList.add('phone');
@@ -22,6 +23,7 @@ export async function loadPhoneRoot(): Promise<ComponentType> {
   await connectBrowserEffects(services);
   window.launchOptions?.beforeLaunch?.(services);
   const { DevApp } = await import('../device/DevApp');
+  const appServices = { ...services, TimePicker: TimeWheel };
 
   window.previewDevice = { services, reactivateApp };
   window.parent.postMessage(DEVICE_READY_MESSAGE, location.origin);
@@ -29,7 +31,7 @@ export async function loadPhoneRoot(): Promise<ComponentType> {
   return function PhoneRoot() {
     return (
       <>
-        <DevApp services={services} />
+        <DevApp services={appServices} />
         <SystemBars clock={services.clock} />
       </>
     );

@@ -4,6 +4,7 @@ import type { DeviceRegistration } from '@dingdot/contract/schemas/owners';
 import type { SignedPurchase } from '@dingdot/contract/schemas/subscription';
 import type { BillingPeriod, Tier } from '@dingdot/contract/tiers';
 import type { Clock } from '@dingdot/contract/time';
+import type { ComponentType } from 'react';
 
 export type Unsubscribe = () => void;
 
@@ -125,11 +126,13 @@ export interface ExportFile {
   encoding: 'utf8' | 'base64';
 }
 
-/** Each method resolves when the system sheet closes, also if the user cancels it. */
+/** Sharing and printing resolve when the system sheet closes, also if the user cancels it. */
 export interface ExportService {
   shareFile(file: ExportFile): Promise<void>;
   sharePdf(document: { name: string; html: string }): Promise<void>;
   printHtml(html: string): Promise<void>;
+  /** Deletes the app's own copies of shared files. */
+  deleteExports(): Promise<void>;
 }
 
 export interface PickedPhoto {
@@ -141,6 +144,18 @@ export interface PickedPhoto {
 export interface PhotoPicker {
   /** Resolves with a JPEG of at most `MAX_PHOTO_EDGE_PX`, or with null if the user cancels. */
   pickPhoto(): Promise<PickedPhoto | null>;
+  /** Deletes the app's own copy of the photo that was picked last. */
+  deletePhoto(): Promise<void>;
+}
+
+export interface TimePickerProps {
+  /** The accessible name. */
+  label: string;
+  /** A time of day in the form HH:MM. */
+  value: string;
+  scheme: 'dark' | 'light';
+  isDisabled: boolean;
+  onValueChange: (value: string) => void;
 }
 
 export interface SystemSettings {
@@ -170,4 +185,6 @@ export interface Services {
   secretStore: KeyValueStore;
   systemSettings: SystemSettings;
   tagWriter: TagWriter;
+  /** The system's wheel for a time of day. */
+  TimePicker: ComponentType<TimePickerProps>;
 }

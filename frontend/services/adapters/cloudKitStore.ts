@@ -1,3 +1,5 @@
+import { REQUEST_TIMEOUT_MS } from '@dingdot/contract/limits';
+
 import { cloudStoreModule } from '../../modules/cloud-store/cloudStoreModule';
 import { CloudStoreError, type CloudStoreErrorCode } from '../cloudStoreError';
 import type { CloudRecord, CloudStore } from '../ports';
@@ -30,6 +32,14 @@ async function mapErrors<Result>(operation: Promise<Result>): Promise<Result> {
   } catch (error) {
     throw new CloudStoreError(ERROR_CODES[getNativeErrorCode(error)] ?? 'failed', { cause: error });
   }
+}
+
+/** The Swift module limits the duration of database requests, but not of account lookups. */
+function applyTimeout<Result>(lookup: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new CloudStoreError('unreachable')), REQUEST_TIMEOUT_MS);
+    void lookup.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
 async function listRecords(): Promise<CloudRecord[]> {
@@ -77,8 +87,8 @@ async function createRecordIfAbsent({ key, value }: CloudRecord): Promise<CloudR
 }
 
 export const cloudKitStore: CloudStore = {
-  getAccountStatus: () => mapErrors(cloudStoreModule.getAccountStatus()),
-  getAccountId: () => mapErrors(cloudStoreModule.getUserRecordName()),
+  getAccountStatus: () => applyTimeout(mapErrors(cloudStoreModule.getAccountStatus())),
+  getAccountId: () => applyTimeout(mapErrors(cloudStoreModule.getUserRecordName())),
   listRecords: () => mapErrors(listRecords()),
   saveRecord: ({ key, value }) =>
     mapErrors(writeToZone(() => cloudStoreModule.upsertRecord(key, value))),

@@ -7,9 +7,10 @@ import { cloudKitStore } from './cloudKitStore';
 import { createExpoExportService } from './expoExportService';
 import { expoNetworkMonitor } from './expoNetworkMonitor';
 import { createExpoNotificationService } from './expoNotificationService';
-import { expoPhotoPicker } from './expoPhotoPicker';
+import { createExpoPhotoPicker } from './expoPhotoPicker';
 import { expoSystemSettings } from './expoSystemSettings';
 import { keychainStore } from './keychainStore';
+import { NativeTimePicker } from './NativeTimePicker';
 import { createNfcTagWriter } from './nfcTagWriter';
 import { createStoreKitBilling } from './storeKitBilling';
 
@@ -28,9 +29,10 @@ export function createServices(): Services {
     exportService: createExpoExportService(),
     networkMonitor: expoNetworkMonitor,
     notificationService: createExpoNotificationService(),
-    photoPicker: expoPhotoPicker,
+    photoPicker: createExpoPhotoPicker(),
     secretStore: keychainStore,
     systemSettings: expoSystemSettings,
     tagWriter: createNfcTagWriter(),
+    TimePicker: NativeTimePicker,
   };
 }

@@ -1,8 +1,10 @@
 import { MAX_PHOTO_EDGE_PX } from '@dingdot/contract/limits';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { PhotoPicker } from '../ports';
+import { createTemporaryFileStore } from './temporaryFile';
 
 const JPEG_QUALITY = 0.7;
 
@@ -19,13 +21,25 @@ async function convertToJpeg(sourceUri: string): Promise<string> {
   return uri;
 }
 
-export const expoPhotoPicker: PhotoPicker = {
-  async pickPhoto() {
-    // The system's picker runs in its own process, so it needs no photo library permission.
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-    if (!assets?.[0]) return null;
+export function createExpoPhotoPicker(): PhotoPicker {
+  const { prepareFile, deleteFile } = createTemporaryFileStore('picked-photo');
 
-    const uri = await convertToJpeg(assets[0].uri);
-    return { uri, formPart: { uri, name: 'photo.jpg', type: 'image/jpeg' } };
-  },
-};
+  return {
+    deletePhoto: deleteFile,
+
+    async pickPhoto() {
+      // The system's picker runs in its own process, so it needs no photo library permission.
+      const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
+      if (!assets?.[0]) return null;
+
+      // The picker's result is a full-size copy in the cache directory, with its metadata.
+      const original = new File(assets[0].uri);
+      const jpeg = new File(await convertToJpeg(original.uri).finally(() => original.delete()));
+      const file = await prepareFile(jpeg.name);
+      await jpeg.move(file);
+
+      const { uri } = file;
+      return { uri, formPart: { uri, name: 'photo.jpg', type: 'image/jpeg' } };
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import { cloudKit } from './doubles/cloudKit';
 
+import { REQUEST_TIMEOUT_MS } from '@dingdot/contract/limits';
 import { cloudKitStore } from '@dingdot/frontend/services/adapters/cloudKitStore';
 
 const RECORD = { key: 'owner', value: 'first' };
@@ -14,6 +15,17 @@ test('the account status is that of CloudKit', async () => {
 
 test('the account id is the name of the user record', async () => {
   expect(await cloudKitStore.getAccountId()).toBe('_user-record');
+});
+
+test('an account lookup that never answers rejects as unreachable', async () => {
+  cloudKit.accountStatus = new Promise(() => undefined);
+  jest.useFakeTimers();
+
+  const lookup = cloudKitStore.getAccountStatus();
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  jest.useRealTimers();
+
+  await expect(lookup).rejects.toMatchObject({ code: 'unreachable' });
 });
 
 test('saving under an existing key replaces the value', async () => {

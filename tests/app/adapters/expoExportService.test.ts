@@ -54,6 +54,14 @@ test('an export is deleted at the next launch', async () => {
   expect(systemSheets.sharedFile.exists).toBe(false);
 });
 
+test('an export is deleted on request', async () => {
+  await exportService.shareFile(CSV_FILE);
+
+  await exportService.deleteExports();
+
+  expect(systemSheets.sharedFile.exists).toBe(false);
+});
+
 test('printing passes the HTML to the print dialog', async () => {
   await exportService.printHtml('<h1>Front</h1>');
 

@@ -1,18 +1,30 @@
 import { photoLibrary } from './doubles/photoLibrary';
 
-import { expoPhotoPicker } from '@dingdot/frontend/services/adapters/expoPhotoPicker';
+import { createExpoPhotoPicker } from '@dingdot/frontend/services/adapters/expoPhotoPicker';
+import { File, Paths } from 'expo-file-system';
+
+const photoPicker = createExpoPhotoPicker();
 
 test('cancelling the picker resolves with null', async () => {
-  expect(await expoPhotoPicker.pickPhoto()).toBeNull();
+  expect(await photoPicker.pickPhoto()).toBeNull();
 });
 
 test('a picked photo resolves with the converted file as a form part', async () => {
   photoLibrary.pickedSize = { width: 800, height: 600 };
 
-  expect(await expoPhotoPicker.pickPhoto()).toEqual({
-    uri: 'file:///converted.jpg',
-    formPart: { uri: 'file:///converted.jpg', name: 'photo.jpg', type: 'image/jpeg' },
-  });
+  const { uri, formPart } = await photoPicker.pickPhoto();
+
+  expect(new File(uri).textSync()).toBe('converted.jpg');
+  expect(formPart).toEqual({ uri, name: 'photo.jpg', type: 'image/jpeg' });
+});
+
+test('deleting the picked photo leaves no copy of it in the cache directory', async () => {
+  photoLibrary.pickedSize = { width: 800, height: 600 };
+  await photoPicker.pickPhoto();
+
+  await photoPicker.deletePhoto();
+
+  expect(Paths.cache.list()).toEqual([]);
 });
 
 test.each([
@@ -22,7 +34,7 @@ test.each([
 ])('a photo of %i×%i px becomes a JPEG of %i×%i px', async (width, height, ...expectedSize) => {
   photoLibrary.pickedSize = { width, height };
 
-  await expoPhotoPicker.pickPhoto();
+  await photoPicker.pickPhoto();
 
   expect(photoLibrary.savedImage).toEqual({
     format: 'jpeg',

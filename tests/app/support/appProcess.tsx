@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { App } from '@dingdot/frontend/App';
+import { NativeTimePicker } from '@dingdot/frontend/services/adapters/NativeTimePicker';
 import type { Services } from '@dingdot/frontend/services/ports';
 import { act, render } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
@@ -35,10 +36,11 @@ function bindToProcess<Port extends object>(port: Port, signal: AbortSignal): Po
 }
 
 /** Renders the app, and returns the function that terminates it. */
-export function startAppProcess(services: Services, location: string) {
+export function startAppProcess(services: Omit<Services, 'TimePicker'>, location: string) {
   const controller = new AbortController();
   const processServices = {
     ...services,
+    TimePicker: NativeTimePicker,
     cacheStore: bindToProcess(services.cacheStore, controller.signal),
     cloudStore: bindToProcess(services.cloudStore, controller.signal),
     secretStore: bindToProcess(services.secretStore, controller.signal),

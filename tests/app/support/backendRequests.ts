@@ -13,7 +13,12 @@ export async function fetchRingPage(ringUrl: string) {
 }
 
 /** Sends an owner request to the backend, bypassing the app and iCloud. */
-export async function sendOwnerRequest({ backend, ownerToken }, method: string, path: string) {
+export async function sendOwnerRequest(
+  { backend, ownerToken },
+  method: string,
+  path: string,
+  data?: object,
+) {
   const headers = { Authorization: `Bearer ${ownerToken}` };
-  return (await axios({ method, url: backend.url + path, headers })).data;
+  return (await axios({ method, url: backend.url + path, headers, data })).data;
 }

@@ -2,7 +2,7 @@ import { createNativeError, installNativeModule } from './nativeModule';
 
 function createState() {
   return {
-    accountStatus: 'available',
+    accountStatus: 'available' as string | Promise<string>,
     /** The zone's records, or null while the zone does not exist. */
     zone: null as Map<string, string> | null,
     missingZoneCode: 'zoneNotFound',

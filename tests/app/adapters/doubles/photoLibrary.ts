@@ -1,3 +1,5 @@
+import { File, Paths } from 'expo-file-system';
+
 import { installNativeModule } from './nativeModule';
 
 interface Size {
@@ -19,10 +21,17 @@ beforeEach(() => {
   Object.assign(photoLibrary, createState());
 });
 
+/** Both modules write their results to the cache directory. */
+function writeCacheFile(name: string) {
+  const file = new File(Paths.cache, name);
+  file.write(name);
+  return file.uri;
+}
+
 installNativeModule('ExponentImagePicker', {
   launchImageLibraryAsync: async () =>
     photoLibrary.pickedSize
-      ? { canceled: false, assets: [{ uri: 'file:///picked.heic', width: 0, height: 0 }] }
+      ? { canceled: false, assets: [{ uri: writeCacheFile('picked.heic'), width: 0, height: 0 }] }
       : { canceled: true, assets: null },
 });
 
@@ -38,7 +47,7 @@ installNativeModule('ExpoImageManipulator', {
         const renderedSize = size;
         async function saveAsync({ format }) {
           photoLibrary.savedImage = { ...renderedSize, format };
-          return { uri: 'file:///converted.jpg' };
+          return { uri: writeCacheFile('converted.jpg') };
         }
         return { ...renderedSize, saveAsync };
       },
