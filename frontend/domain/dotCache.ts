@@ -4,7 +4,7 @@ import { convertDotToRecord, mergeDots, type Dot, type DotRecord } from './dots'
 
 export interface DotCache {
   dots: Dot[];
-  /** The dots that this device saved or deleted, and iCloud has not confirmed yet. */
+  /** The dots with a change that only this device holds, because iCloud has not confirmed it. */
   unsyncedDotIds: string[];
 }
 

@@ -9,7 +9,7 @@ export function useCloudStatus(): 'available' | 'full' | 'unavailable' | undefin
     queryKey: [...DEVICE_QUERY_KEY, 'cloudAccountStatus'],
     queryFn: () => cloudStore.getAccountStatus(),
   });
-  // Only a write reveals a full account, so `repairCloud` sets this value.
+  // Only a write reveals a full account, so `repairCloud` and the session set this value.
   const { data: isFull } = useQuery<boolean>({
     queryKey: CLOUD_FULL_QUERY_KEY,
     queryFn: skipToken,

@@ -7,6 +7,7 @@ import {
   type CachedEvent,
   type EventCache,
 } from '../domain/events';
+import { getFailureKind } from '../services/api/apiError';
 import { updateQueryData } from '../services/sync/queryClient';
 import { EVENTS_QUERY_KEY } from '../services/sync/queryKeys';
 import { useAppContainer } from './useAppContainer';
@@ -58,9 +59,14 @@ export function useDeleteEvent() {
   });
 }
 
-export function useSendReply() {
+/** `retryCount` is the number of further attempts while the backend is unreachable. */
+export function useSendReply({ retryCount = 0 } = {}) {
   const { ownerApi, queryClient } = useAppContainer();
   return useMutation({
+    // The scope keeps a retry from overwriting a later reply.
+    scope: { id: 'reply' },
+    retry: (failureCount, error) =>
+      failureCount < retryCount && getFailureKind(error) === 'offline',
     mutationFn: ({ eventId, reply }: { eventId: string; reply: Reply }) =>
       ownerApi.sendReply(eventId, reply),
     onSuccess: (event) =>

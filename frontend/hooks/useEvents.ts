@@ -5,7 +5,6 @@ import { useEffect, useMemo } from 'react';
 import { EMPTY_EVENT_CACHE, type CachedEvent, type EventCache } from '../domain/events';
 import { countVisibleEvents, summarizeEvents, type EventSummary } from '../domain/eventSummary';
 import type { AppContainer } from '../services/appContainer';
-import { syncEvents } from '../services/sync/eventSync';
 import { restartQueries } from '../services/sync/queryClient';
 import { EVENTS_QUERY_KEY } from '../services/sync/queryKeys';
 import { getLoadStatus, type LoadStatus } from './loadStatus';
@@ -17,12 +16,12 @@ type EventResult =
   | { status: 'ready'; event: CachedEvent }
   | { status: 'loading' | 'failed' | 'unavailable'; event: undefined };
 
-export function getEventsQuery({ ownerApi, queryClient }: AppContainer) {
+export function getEventsQuery({ eventSync, queryClient }: AppContainer) {
   return queryOptions({
     queryKey: EVENTS_QUERY_KEY,
     queryFn: ({ signal }) => {
       const cache = queryClient.getQueryData<EventCache>(EVENTS_QUERY_KEY);
-      return syncEvents(ownerApi, cache ?? EMPTY_EVENT_CACHE, signal);
+      return eventSync.syncEvents(cache ?? EMPTY_EVENT_CACHE, signal);
     },
     // `syncEvents` already keeps what is unchanged; a deep comparison would visit every event.
     structuralSharing: false,

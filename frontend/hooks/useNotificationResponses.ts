@@ -10,7 +10,8 @@ import { useServices } from './useServices';
 /** Opens the ring of a tapped notification, and sends the reply of an action button. */
 export function useNotificationResponses(): void {
   const { notificationService } = useServices();
-  const { mutateAsync: sendReply } = useSendReply();
+  // An action resumes the app, whose first request can precede the network's return.
+  const { mutateAsync: sendReply } = useSendReply({ retryCount: 2 });
 
   useEffect(
     () =>

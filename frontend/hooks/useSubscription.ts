@@ -9,7 +9,7 @@ import { useAppContainer } from './useAppContainer';
 function getSubscriptionQuery(container: AppContainer) {
   return queryOptions({
     queryKey: SUBSCRIPTION_QUERY_KEY,
-    queryFn: () => syncSubscription(container),
+    queryFn: ({ signal }) => syncSubscription(container, signal),
   });
 }
 

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import { ApiError, getFailureKind } from './api/apiError';
 import { createConnectionStore } from './api/connectionStore';
-import { authorizeRequests, createHttpClient, type SendRequest } from './api/httpClient';
+import { authorizeRequests, createHttpClient } from './api/httpClient';
 import { createOwnerApi } from './api/ownerApi';
 import { createPublicApi } from './api/publicApi';
 import type { Services } from './ports';
@@ -11,9 +11,10 @@ import { createSerialQueue } from './serialQueue';
 import { createDeviceRecords } from './session/deviceRecords';
 import { createSession } from './session/session';
 import { createSessionStore, selectOwnerToken } from './session/sessionStore';
+import { createEventSync } from './sync/eventSync';
 import { createPersistOptions } from './sync/persistence';
 import { createQueryClient, restartQueries } from './sync/queryClient';
-import { OWNER_QUERY_KEY } from './sync/queryKeys';
+import { CLOUD_FULL_QUERY_KEY, OWNER_QUERY_KEY } from './sync/queryKeys';
 
 /** Creates the state and the clients of one running app. */
 export function createAppContainer(services: Services) {
@@ -26,13 +27,18 @@ export function createAppContainer(services: Services) {
   const publicApi = createPublicApi(sendRequest);
   // One queue orders all iCloud access, so that no repair runs during an erasure or a sign-in.
   const enqueueCloudTask = createSerialQueue();
+  const ownerApi = createOwnerApi(sendOwnerRequest);
+  const eventSync = createEventSync(ownerApi);
 
   async function clearOwnerCache() {
+    eventSync.discardDownload();
     void queryClient.resetQueries({ queryKey: OWNER_QUERY_KEY });
     await Promise.all([
       persistOptions.persister.removeClient(),
       Image.clearDiskCache(),
       Image.clearMemoryCache(),
+      services.exportService.deleteExports(),
+      services.photoPicker.deletePhoto(),
       services.notificationService.dismissAll(),
       services.notificationService.setBadgeCount(0),
     ]);
@@ -47,11 +53,12 @@ export function createAppContainer(services: Services) {
     enqueueCloudTask,
     clearOwnerCache,
     onOwnerChange: () => void restartQueries(queryClient, OWNER_QUERY_KEY),
+    onCloudFull: () => queryClient.setQueryData(CLOUD_FULL_QUERY_KEY, true),
   });
 
   const getOwnerToken = () => selectOwnerToken(sessionStore.getState());
 
-  const sendOwnerRequest: SendRequest = async <Body>(config: AxiosRequestConfig) => {
+  async function sendOwnerRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
     const ownerToken = getOwnerToken();
     if (ownerToken === null) throw new ApiError('unauthorized');
     try {
@@ -63,7 +70,7 @@ export function createAppContainer(services: Services) {
       if (getFailureKind(error) === 'unauthorized') session.verifyOwner();
       throw error;
     }
-  };
+  }
 
   return {
     services,
@@ -75,7 +82,8 @@ export function createAppContainer(services: Services) {
     deviceRecords,
     enqueueCloudTask,
     publicApi,
-    ownerApi: createOwnerApi(sendOwnerRequest),
+    ownerApi,
+    eventSync,
   };
 }
 

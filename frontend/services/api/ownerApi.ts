@@ -29,7 +29,7 @@ export function createOwnerApi(send: SendRequest) {
     pushRegistry,
     deleteOwner: () => send({ method: 'DELETE', url: '/owners/me' }),
 
-    getSubscription: () => send<Subscription>({ url: '/subscription' }),
+    getSubscription: (signal?: AbortSignal) => send<Subscription>({ url: '/subscription', signal }),
     submitPurchase: (data: SignedPurchase) =>
       send<Subscription>({ method: 'PUT', url: '/subscription', data }),
 

@@ -3,10 +3,13 @@ import { ignoreFailure } from '../api/apiError';
 import type { OwnerApi } from '../api/ownerApi';
 import type { PublicApi } from '../api/publicApi';
 import { decodeCloudSnapshot, decodeOwnerToken, encodeOwnerRecord } from '../cloud/cloudRecords';
+import { CloudStoreError } from '../cloudStoreError';
 import type { CloudStore } from '../ports';
 
 interface OwnerTokenSyncOptions {
   cloudStore: CloudStore;
+  /** The iCloud account that was signed in when the sync started. */
+  accountId: string;
   publicApi: PublicApi;
   getOwnerApi: (ownerToken: string) => OwnerApi;
   /** Stores a token on the device. It runs before the iCloud write, so a retry reuses the token. */
@@ -23,7 +26,7 @@ export async function syncOwnerToken(
   options: OwnerTokenSyncOptions,
   deviceOwnerToken: string | null,
 ): Promise<OwnerTokenSyncResult> {
-  const { cloudStore, publicApi, getOwnerApi, adoptToken } = options;
+  const { cloudStore, accountId, publicApi, getOwnerApi, adoptToken } = options;
 
   async function getOwnerState(ownerToken: string | null): Promise<OwnerState> {
     if (ownerToken === null) return 'unknown';
@@ -41,6 +44,12 @@ export async function syncOwnerToken(
   const cloudToken = decodeCloudSnapshot(await cloudStore.listRecords()).ownerToken;
   const deviceState = await getOwnerState(deviceOwnerToken);
   const validToken = deviceState === 'unknown' ? null : deviceOwnerToken;
+  if (validToken !== null && validToken === cloudToken) {
+    return { outcome: 'unchanged', ownerToken: validToken };
+  }
+
+  // iOS can suspend the app during these reads, and the account can change before it resumes.
+  if ((await cloudStore.getAccountId()) !== accountId) throw new CloudStoreError('failed');
 
   if (cloudToken === null) {
     if (deviceOwnerToken !== null && validToken === null) return { outcome: 'erased' };
@@ -51,7 +60,6 @@ export async function syncOwnerToken(
       ? { outcome: 'uploaded', ownerToken }
       : syncOwnerToken(options, ownerToken);
   }
-  if (cloudToken === validToken) return { outcome: 'unchanged', ownerToken: cloudToken };
 
   const resolution = resolveOwnerTokenConflict(deviceState, await getOwnerState(cloudToken));
   if (resolution === 'adoptCloudToken') {

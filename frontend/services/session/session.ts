@@ -18,12 +18,14 @@ interface SessionOptions {
   clearOwnerCache: () => Promise<void>;
   /** Called when the owner's data must be fetched and saved to iCloud again. */
   onOwnerChange: () => void;
+  /** Called when iCloud has no storage left for the owner token. */
+  onCloudFull: () => void;
 }
 
 /** Decides who the owner is. It is the only writer of `store`. */
 export function createSession(options: SessionOptions) {
   const { services, store, deviceRecords, publicApi, getOwnerApi } = options;
-  const { enqueueCloudTask, clearOwnerCache, onOwnerChange } = options;
+  const { enqueueCloudTask, clearOwnerCache, onOwnerChange, onCloudFull } = options;
   const { cloudStore, notificationService } = services;
   let isVerificationQueued = false;
 
@@ -90,7 +92,7 @@ export function createSession(options: SessionOptions) {
 
     const adoptToken = (ownerToken: string) => adoptIdentity(accountId, ownerToken);
     const result = await syncOwnerToken(
-      { cloudStore, publicApi, getOwnerApi, adoptToken },
+      { cloudStore, accountId, publicApi, getOwnerApi, adoptToken },
       identity?.ownerToken ?? null,
     );
     if (result.outcome === 'erased') {
@@ -117,6 +119,7 @@ export function createSession(options: SessionOptions) {
         await resolveOwner();
       } catch (error) {
         if (getStatus() !== 'ready' || isSignedOutError(error)) blockSession(error);
+        else if (classifySessionFailure(error) === 'cloudFull') onCloudFull();
       }
     });
   }

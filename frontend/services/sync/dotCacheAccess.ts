@@ -19,7 +19,12 @@ function markDotUnsynced(queryClient: QueryClient, dotId: string): void {
 }
 
 export function saveCachedDot(queryClient: QueryClient, dot: Dot): void {
-  markDotUnsynced(queryClient, dot.id);
+  // An unsynced dot overrides its iCloud record, which can hold a newer location label. A change
+  // that the token holds too reaches iCloud without that.
+  const cachedDot = getDotCache(queryClient).dots.find(({ id }) => id === dot.id);
+  if (dot.token === null || dot.locationLabel !== cachedDot?.locationLabel) {
+    markDotUnsynced(queryClient, dot.id);
+  }
   updateQueryData<Dot[]>(queryClient, DOTS_QUERY_KEY, (dots = []) => upsertDot(dots, dot));
 }
 

@@ -5,28 +5,54 @@ import { ignoreFailure } from '../api/apiError';
 import type { OwnerApi } from '../api/ownerApi';
 
 async function sendReadRequest(ownerApi: OwnerApi, request: ReadRequest): Promise<void> {
-  if ('eventId' in request)
+  if ('eventId' in request) {
     await ignoreFailure('notFound', ownerApi.markEventRead(request.eventId));
-  else await ownerApi.markAllEventsRead(request);
+  } else {
+    await ownerApi.markAllEventsRead(request);
+  }
 }
 
-/** Sends the queued reads, then applies the backend's changes. Returns `cache` if there are none. */
-export async function syncEvents(
-  ownerApi: OwnerApi,
-  cache: EventCache,
-  signal: AbortSignal,
-): Promise<EventCache> {
-  for (const request of cache.pendingReads) await sendReadRequest(ownerApi, request);
+/** The pages of changes that were received after the cursor `since`, and are not cached yet. */
+interface Download {
+  since: string | null;
+  nextSince: string | null;
+  changes: EventChange[];
+}
 
-  const changes: EventChange[] = [];
-  let nextSince = cache.nextSince;
-  let page: EventPage;
-  do {
-    page = await ownerApi.listEventChanges(nextSince, signal);
-    changes.push(...page.events);
-    nextSince = page.nextSince ?? nextSince;
-  } while (page.hasMore);
+export function createEventSync(ownerApi: OwnerApi) {
+  // It outlives a sync that fails or is restarted, so the next sync of a long log resumes it.
+  let unfinishedDownload: Download | null = null;
 
-  if (changes.length === 0 && cache.pendingReads.length === 0) return cache;
-  return { events: applyEventChanges(cache.events, changes), nextSince, pendingReads: [] };
+  async function downloadChanges(since: string | null, signal: AbortSignal): Promise<Download> {
+    const download: Download =
+      unfinishedDownload?.since === since
+        ? unfinishedDownload
+        : { since, nextSince: since, changes: [] };
+    unfinishedDownload = download;
+
+    let page: EventPage;
+    do {
+      page = await ownerApi.listEventChanges(download.nextSince, signal);
+      download.changes.push(...page.events);
+      download.nextSince = page.nextSince ?? download.nextSince;
+    } while (page.hasMore);
+
+    unfinishedDownload = null;
+    return download;
+  }
+
+  /** Sends the queued reads, then applies the backend's changes. Returns `cache` if none exist. */
+  async function syncEvents(cache: EventCache, signal: AbortSignal): Promise<EventCache> {
+    for (const request of cache.pendingReads) await sendReadRequest(ownerApi, request);
+    const { changes, nextSince } = await downloadChanges(cache.nextSince, signal);
+
+    if (changes.length === 0 && cache.pendingReads.length === 0) return cache;
+    return { events: applyEventChanges(cache.events, changes), nextSince, pendingReads: [] };
+  }
+
+  function discardDownload(): void {
+    unfinishedDownload = null;
+  }
+
+  return { syncEvents, discardDownload };
 }

@@ -1,5 +1,7 @@
+import { encodeOwnerRecord } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { screen } from '@testing-library/react-native';
 
+import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
 import {
@@ -72,6 +74,27 @@ describe('an account change', () => {
     expect(readCloud(phone).ownerToken).not.toBe(phone.ownerToken);
   });
 
+  test("during a verification does not upload the previous owner's token", async () => {
+    const phone = await launchPhone();
+    phone.services.cloudStore.faults.hang('listRecords');
+    await phone.foreground();
+    await changeAccount(phone);
+
+    phone.services.cloudStore.faults.release('listRecords');
+    await waitForIdle();
+
+    expect(readCloud(phone).ownerToken).not.toBe(phone.ownerToken);
+  });
+
+  test("deletes the previous owner's exported files", async () => {
+    const phone = await launchPhone();
+    await phone.services.exportService.sharePdf({ name: 'Front.pdf', html: 'Front' });
+
+    await changeAccount(phone);
+
+    expect(phone.services.exportService.getExports()).toEqual([]);
+  });
+
   test("stops the previous owner's pushes, also if the new owner cannot register", async () => {
     const phone = await launchPhone();
     await phone.backend.addFault({ mode: 'failing', method: 'POST', path: '/owners' });
@@ -128,6 +151,16 @@ describe('a reset of the iCloud data', () => {
     expect(await screen.findByText('Street entrance')).toBeOnTheScreen();
   });
 
+  test('shows in Settings that iCloud is too full for the upload', async () => {
+    const phone = await launchOwnerApp({ location: '/settings', dots: [FRONT_DOT] });
+    phone.services.cloudStore.getAccount().resetData();
+    phone.services.cloudStore.getAccount().setFull(true);
+
+    await phone.foreground();
+
+    expect(screen.getByText('Full')).toBeOnTheScreen();
+  });
+
   test('keeps the app open while iCloud is full', async () => {
     const phone = await launchPhone();
     phone.services.cloudStore.getAccount().resetData();
@@ -136,5 +169,32 @@ describe('a reset of the iCloud data', () => {
     await phone.foreground();
 
     expect(countTexts('Street entrance')).toBe(1);
+  });
+});
+
+describe('a conflict of two owner tokens that both have dots', () => {
+  async function launchWithConflict() {
+    const phone = await launchPhone();
+    const otherOwner = await phone.backend.seedOwner({ dots: [{ name: 'Studio' }] });
+    const cloudAccount = phone.services.cloudStore.getAccount();
+    cloudAccount.resetData();
+    cloudAccount.putRecord(encodeOwnerRecord(otherOwner.ownerToken));
+    await phone.foreground();
+    return { phone, otherOwner };
+  }
+
+  test("keeps this device's doors ringing", async () => {
+    const { phone } = await launchWithConflict();
+
+    await phone.ring(phone.tokens[0].token);
+
+    expect(screen.getByText('Street entrance')).toBeOnTheScreen();
+    expect(phone.services.notificationService.getNotifications()).toHaveLength(1);
+  });
+
+  test("leaves the other token in iCloud, without this device's dots", async () => {
+    const { phone, otherOwner } = await launchWithConflict();
+
+    expect(readCloud(phone)).toMatchObject({ ownerToken: otherOwner.ownerToken, dots: [] });
   });
 });

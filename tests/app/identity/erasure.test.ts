@@ -43,6 +43,17 @@ test('an erasure clears the delivered notifications, the badge and the image cac
   expect(clearDiskCache).toHaveBeenCalled();
 });
 
+test('an erasure deletes the exported files and the picked photo', async () => {
+  const { services } = await launchPhone();
+  await pressButton(/^Export log/);
+  const deletePhoto = jest.spyOn(services.photoPicker, 'deletePhoto');
+
+  await eraseData();
+
+  expect(services.exportService.getExports()).toEqual([]);
+  expect(deletePhoto).toHaveBeenCalled();
+});
+
 test('onboarding after an erasure starts with no dots', async () => {
   await launchPhone();
   await eraseData();

@@ -81,6 +81,16 @@ test('a reply action from a cold start sends the reply', async () => {
   ]);
 });
 
+test('a reply action whose first request fails is sent again', async () => {
+  const { app, respond } = await ringTerminatedApp();
+  await app.backend.addFault({ mode: 'unreachable', path: '/reply', count: 1 });
+  respond('on_my_way');
+
+  await app.launch();
+
+  expect(await screen.findByText('Replied “On my way”')).toBeOnTheScreen();
+});
+
 test('a reply action without a network says that the reply was not sent', async () => {
   const { app, respond } = await ringTerminatedApp();
   await app.goOffline();
