@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
 import { memo, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -11,7 +12,8 @@ import { WindowOverlay } from './WindowOverlay';
  * if it is dismissed before its first layout, and its overlay would then trap VoiceOver.
  */
 export function Sheet({ children, ...props }: SheetProps) {
-  const { isOpen } = props;
+  // A sheet is drawn above every screen, including one that a notification opens meanwhile.
+  const isOpen = useIsFocused() && props.isOpen;
   const [phase, setPhase] = useState<'closed' | 'open' | 'closing'>('closed');
   // Keys the panel, because one that is sliding out cannot be opened again.
   const [openCount, setOpenCount] = useState(0);
@@ -38,7 +40,7 @@ export function Sheet({ children, ...props }: SheetProps) {
   return (
     <Portal>
       <WindowOverlay isModal={isOpen}>
-        <SheetPanel key={openCount} {...props}>
+        <SheetPanel key={openCount} {...props} isOpen={isOpen}>
           <SheetContent isOpen={isOpen}>{children}</SheetContent>
         </SheetPanel>
       </WindowOverlay>
