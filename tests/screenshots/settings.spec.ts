@@ -94,7 +94,7 @@ test('test ring without a dot', async ({ app, page, capture }) => {
   await capture('settings-test-ring-no-dot');
 });
 
-test('quiet hours off, on, editing', async ({ app, page, capture }) => {
+test('quiet hours off, on, editing, equal times', async ({ app, page, capture }) => {
   await app.open({ ...FREE_SETTINGS, path: '/quiet-hours' });
   await page.getByText('Silence rings').waitFor();
   await capture('quiet-hours-off');
@@ -103,6 +103,10 @@ test('quiet hours off, on, editing', async ({ app, page, capture }) => {
   await capture('quiet-hours-on');
   await clickButton(page, /^Starts/);
   await capture('quiet-hours-editing');
+  await page.getByRole('listbox', { name: 'Hour' }).getByRole('option', { name: '7' }).click();
+  await page.getByRole('option', { name: 'AM' }).click();
+  await page.getByText('Choose different').waitFor();
+  await capture('quiet-hours-equal-times');
 });
 
 test('privacy, erase confirmation', async ({ app, page, capture }) => {
@@ -127,7 +131,7 @@ test.describe('small screen', () => {
   test('quiet hours', async ({ app, page, capture }) => {
     await app.open({ ...FREE_SETTINGS, path: '/quiet-hours' });
     await page.getByText('Silence rings').click();
-    await page.getByRole('button', { name: /^Starts/, disabled: false }).waitFor();
+    await clickButton(page, /^Ends/);
     await capture('quiet-hours-small');
   });
 

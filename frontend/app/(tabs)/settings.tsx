@@ -42,11 +42,9 @@ export default function SettingsScreen() {
           />
         </RowGroup>
       </Section>
-      <Section title="Display">
-        <RowGroup>
-          <AppearanceRow />
-        </RowGroup>
-      </Section>
+      <RowGroup>
+        <AppearanceRow />
+      </RowGroup>
     </TabScreen>
   );
 }

@@ -5,12 +5,7 @@ import { useDots } from '../../hooks/useDots';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { Banner } from '../ui/Banner';
 import { useAnnouncement } from '../ui/useAnnouncement';
-
-export const RESTORE_MESSAGES = {
-  restored: 'Premium is restored',
-  nothingToRestore: 'No subscription to restore',
-  failed: "Couldn't restore purchases. Try again.",
-};
+import { RESTORE_MESSAGES } from './restoreMessages';
 
 interface Props {
   hasPurchaseFailed: boolean;

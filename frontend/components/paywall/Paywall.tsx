@@ -32,7 +32,7 @@ export function Paywall({ isPremium }: { isPremium: boolean }) {
     <PaywallMessage
       icon="apps-outline"
       title={`You have all ${dotLimit} dots`}
-      message={`Premium includes up to ${dotLimit} dots. To add another door, delete a dot that you no longer use.`}
+      message={`Premium includes up to ${dotLimit} dots. To add another door, delete one first.`}
     />
   );
 }

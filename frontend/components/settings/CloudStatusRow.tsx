@@ -10,8 +10,8 @@ const PILLS = {
 
 const EXPLANATIONS = {
   available: undefined,
-  full: 'Your doors still ring. Free up storage to save changes.',
-  unavailable: 'Your doors still ring. Check iCloud in Settings.',
+  full: 'Your doors still ring. Free up iCloud storage to sync.',
+  unavailable: 'Your doors still ring',
 };
 
 export function CloudStatusRow() {

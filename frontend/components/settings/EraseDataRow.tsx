@@ -34,7 +34,7 @@ export function EraseDataRow() {
         icon="trash-outline"
         tone="danger"
         title="Erase all my data"
-        subtitle={isOffline ? 'Reconnect to erase your data' : 'From all three places, for good'}
+        subtitle={isOffline ? 'Reconnect to erase your data' : 'From iCloud, server and iPhone'}
         isDisabled={isOffline}
         onPress={() => setIsConfirmOpen(true)}
       />

@@ -19,7 +19,7 @@ export function NoActiveDot({ onClose }: { onClose: () => void }) {
         message={
           hasDots
             ? 'A test ring needs an active dot, and none of yours is active.'
-            : 'Add a door first, then come back to hear it ring.'
+            : 'Add a door first, then send it a test.'
         }
       />
       <Button label={hasDots ? 'Go to Dots' : 'Add a door'} onPress={openDots} />

@@ -3,7 +3,6 @@ import { DAY_MS } from '@dingdot/contract/time';
 import { StyleSheet } from 'react-native';
 
 import { useOpenPage } from '../../hooks/useOpenPage';
-import { spacing } from '../../theme/tokens';
 import { HighlightCard } from '../ui/HighlightCard';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -19,7 +18,7 @@ export function PrivacySummary() {
       <HighlightCard accessible style={styles.statement}>
         <Text variant="subheading">No camera. No microphone.{'\n'}No tracking.</Text>
         <Text variant="secondary" color="textSecondary">
-          Dingdot never asks who you are. Visitors share only the note or photo they choose to add.
+          Dingdot never asks who you are. Visitors share only what they choose to add.
         </Text>
       </HighlightCard>
       <Section

@@ -109,7 +109,7 @@ export function QuietHoursEditor({ savedHours }: { savedHours: QuietHours | null
           </RowGroup>
         </Section>
       )}
-      <QuietHoursEffects />
+      {!draft && <QuietHoursEffects />}
     </Screen>
   );
 }

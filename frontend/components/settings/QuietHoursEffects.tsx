@@ -16,7 +16,7 @@ export function QuietHoursEffects() {
           icon="eye-off-outline"
           tone="neutral"
           title="Visitors can't tell"
-          subtitle="Your door's page looks and works the same."
+          subtitle="Ringing works the same for them."
         />
       </RowGroup>
     </Section>

@@ -1,6 +1,6 @@
 import { useManageSubscription, useRestorePurchases } from '../../hooks/useBilling';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { RESTORE_MESSAGES } from '../paywall/OfferNotice';
+import { RESTORE_MESSAGES } from '../paywall/restoreMessages';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { showToast } from '../ui/toast';

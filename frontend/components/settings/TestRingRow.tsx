@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { useDots } from '../../hooks/useDots';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -16,9 +17,14 @@ export function TestRingRow() {
   const [isOpen, setIsOpen] = useState(false);
   const { ring, photoPick } = form;
 
-  function closeSheet() {
-    setIsOpen(false);
+  const closeSheet = useCallback(() => setIsOpen(false), []);
+
+  // Tapping the test's notification leaves Settings, which ends the test.
+  useFocusEffect(useCallback(() => closeSheet, [closeSheet]));
+
+  function openSheet() {
     form.resetForm();
+    setIsOpen(true);
   }
 
   function renderStep() {
@@ -38,7 +44,7 @@ export function TestRingRow() {
         subtitle={status === 'failed' ? "Couldn't load your dots" : undefined}
         isLoading={photoPick.isPending}
         isDisabled={isOffline || status !== 'ready'}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       />
       {/* A sheet is drawn above every native screen, so it would cover the photo picker. */}
       {!photoPick.isPending && (

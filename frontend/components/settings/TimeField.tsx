@@ -1,7 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { StyleSheet, View } from 'react-native';
 
-import { convertToDate, convertToTimeOfDay, formatTimeOfDay } from '../../domain/quietHours';
+import { formatTimeOfDay } from '../../domain/quietHours';
+import { useServices } from '../../hooks/useServices';
 import { useTimePattern } from '../../hooks/useTimePattern';
 import { getToneColors } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -23,6 +23,7 @@ interface Props {
 
 export function TimeField(props: Props) {
   const { label, icon, value, isEditing, isDisabled, onPress, onValueChange } = props;
+  const { TimePicker } = useServices();
   const { scheme, colors } = useTheme();
   const timeText = formatTimeOfDay(value, useTimePattern());
   const backgroundColor = isEditing ? getToneColors(colors, 'accent').tint : colors.control;
@@ -44,15 +45,12 @@ export function TimeField(props: Props) {
         }
       />
       {isEditing && (
-        <DateTimePicker
-          accessibilityLabel={`${label} time`}
-          mode="time"
-          display="spinner"
-          themeVariant={scheme}
-          disabled={isDisabled}
-          value={convertToDate(value)}
-          onValueChange={(_event, date) => onValueChange(convertToTimeOfDay(date))}
-          style={styles.picker}
+        <TimePicker
+          label={`${label} time`}
+          value={value}
+          scheme={scheme}
+          isDisabled={isDisabled}
+          onValueChange={onValueChange}
         />
       )}
     </View>
@@ -61,5 +59,4 @@ export function TimeField(props: Props) {
 
 const styles = StyleSheet.create({
   time: { paddingVertical: 7, paddingHorizontal: spacing.md, borderRadius: radii.tile },
-  picker: { alignSelf: 'center' },
 });

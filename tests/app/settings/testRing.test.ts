@@ -44,6 +44,18 @@ test('a test ring pushes for the picked dot and confirms', async () => {
   expect(await backend.listPushes()).toMatchObject([{ title: 'Studio', body: 'Test ring' }]);
 });
 
+test("tapping the test ring's notification closes the sheet for good", async () => {
+  const app = await openTestRing({ dots: [{ name: 'Front' }] });
+  await pressButton('Ring');
+  const [{ eventId, dotId }] = await app.backend.listPushes();
+
+  act(() => app.services.notificationService.respond({ eventId, dotId }));
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+  expect(screen.queryAllByText('Test ring sent')).toHaveLength(0);
+});
+
 test('with notifications denied, the confirmation says that no alert comes', async () => {
   const app = await openTestRing({ dots: [{ name: 'Front' }] });
   app.services.notificationService.setPermission('denied');
