@@ -67,6 +67,7 @@ CREATE TABLE "subscriptions" (
 	"purchased_at" timestamp (3) with time zone NOT NULL,
 	"signed_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
 	"grace_period_expires_at" timestamp (3) with time zone,
 	"is_entitled" boolean NOT NULL
 );

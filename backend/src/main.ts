@@ -1,5 +1,5 @@
 import { SECOND_MS, systemClock } from '@dingdot/contract/time';
-import { once } from 'node:events';
+
 import { readFile } from 'node:fs/promises';
 
 import { buildApp } from './app';
@@ -39,7 +39,10 @@ async function serveUntilTerminated(): Promise<void> {
     pageAssets: JSON.parse(await readFile(PAGE_ASSETS_FILE, 'utf8')) as PageAssets,
   });
 
-  const termination = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // The listeners stay, because a supervisor and npm can each send the signal.
+  const termination = new Promise((resolve) =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
   await server.listen(config.listen).catch((error: unknown) => {
     throw new ConfigError(`HOST, PORT: cannot listen (${String(error)})`);
   });

@@ -58,6 +58,12 @@ describe.each(['PostgreSQL', 'memory'])('%s store', (kind) => {
     );
   });
 
+  test('linking an unknown owner to a subscription rejects', async ({ subject }) => {
+    await expect(subject.subscriptions.linkOwner('Sandbox:1', randomUUID())).rejects.toThrow(
+      OwnerNotFoundError,
+    );
+  });
+
   test('a ring is not stored if the owner was locked since its context was read', async ({
     subject,
   }) => {

@@ -81,6 +81,27 @@ test('other doors ring while 100 uploads stall', async ({
   expect((await postRing(backend, otherDoor)).status).toBe(201);
 });
 
+test('stalled uploads to an unknown token leave the upload buffer to real doors', async ({
+  backend,
+  doors,
+}) => {
+  const bodyStart = PHOTO_PART_HEADER + 'x'.repeat(1_900_000);
+  for (let index = 0; index < 20; index += 1) {
+    const socket = await startUpload(
+      backend,
+      { token: 'unknown' },
+      'Content-Length: 2000000',
+      bodyStart,
+    );
+    await new Promise((resolve) => socket.write('x', resolve));
+  }
+  const photo = Buffer.concat([await createJpeg()], 2_000_000);
+
+  const response = await postRing(backend, doors[0], createPhotoForm(photo));
+
+  expect(await response.json()).toMatchObject({ photoAccepted: true });
+});
+
 test('abandoned uploads release their share of the upload buffer', async ({
   backend,
   doors: [otherDoor, ...doors],

@@ -65,3 +65,13 @@ test('spaces and a trailing slash are ignored', () => {
     trustProxy: ['127.0.0.1', '::1'],
   });
 });
+
+test('a signing key that is not P-256 is reported by name', () => {
+  const keyFile = join(keyDirectory, 'Ed25519.p8');
+  writeFileSync(
+    keyFile,
+    generateKeyPairSync('ed25519').privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  );
+
+  expect(() => parseConfig({ ...ENVIRONMENT, APNS_KEY_FILE: keyFile })).toThrow(/^APNS_KEY_FILE: /);
+});

@@ -83,7 +83,7 @@ export async function runTransaction<T>(
   }
 }
 
-/** Applies pending migrations. Processes that start together take turns. */
+/** Applies pending migrations. A lock serializes processes that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   // A separate connection: a migration may exceed the pool's query timeout.
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });

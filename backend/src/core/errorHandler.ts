@@ -12,7 +12,7 @@ const FRAMEWORK_ERROR_CODES: Partial<Record<number, ErrorCode>> = {
   415: 'unsupported_media_type',
 };
 
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isDatabaseUnavailable(error)) return new ApiError('unavailable');
 
@@ -31,16 +31,19 @@ export function toApiError(error: unknown): ApiError {
   return new ApiError('internal_error');
 }
 
-export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+/** Sets the status and headers for `error`, logs it if it is a failure, and returns its API form. */
+export function prepareErrorReply(error: unknown, reply: FastifyReply): ApiError {
   const apiError = toApiError(error);
-  const status = ERROR_STATUSES[apiError.code];
-
-  if (status >= 500) {
-    // The route's pattern, because the URL itself can contain a token.
-    request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
-  }
+  reply.status(ERROR_STATUSES[apiError.code]);
   if (apiError instanceof RateLimitError) reply.header('retry-after', apiError.retryAfterSeconds);
+  if (reply.statusCode >= 500) {
+    // The route's pattern, because the URL itself can contain a token.
+    reply.log.error({ err: error, route: reply.request.routeOptions.url }, 'Request failed');
+  }
+  return apiError;
+}
 
-  const body: ErrorBody = { error: apiError.code, message: apiError.detail };
-  reply.status(status).send(body);
+export function handleError(error: unknown, _request: FastifyRequest, reply: FastifyReply): void {
+  const { code, detail } = prepareErrorReply(error, reply);
+  reply.send({ error: code, message: detail } satisfies ErrorBody);
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@dingdot/contract/time';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { maxHeaderSize } from 'node:http';
+import { maxHeaderSize, type IncomingMessage } from 'node:http';
 
 import { ApiError, RateLimitError } from './apiError';
 import type { AppConfig } from './config';
@@ -19,6 +19,32 @@ const DEFAULT_HEADERS = {
   'referrer-policy': 'no-referrer',
   'x-content-type-options': 'nosniff',
 };
+
+/** Gives a frequently called route its own counter, so that it cannot use up the limit for rings. */
+export const SEPARATE_REQUEST_LIMIT = { rateLimit: {} };
+
+/** Makes a stray "%" literal, so that a damaged link reaches its route as an unknown token. */
+function escapeInvalidEncoding({ url = '/' }: IncomingMessage): string {
+  try {
+    decodeURI(url);
+    return url;
+  } catch {
+    return url.replaceAll('%', '%25');
+  }
+}
+
+/** Closing the server ends idle connections only. This ends the others after their response. */
+function closeConnectionsOnShutdown(server: FastifyInstance): void {
+  let isClosing = false;
+  server.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
 
 /** Creates a server with the limits, headers and error format that all routes share. */
 export async function createHttpServer(
@@ -37,12 +63,14 @@ export async function createHttpServer(
     return503OnClosing: false,
     // An overlong token reaches its route, which answers as for any other unknown token.
     routerOptions: { maxParamLength: maxHeaderSize },
+    rewriteUrl: escapeInvalidEncoding,
     frameworkErrors: handleError,
   });
 
   server.setValidatorCompiler(validatorCompiler);
   server.setErrorHandler(handleError);
   server.removeContentTypeParser('text/plain');
+  closeConnectionsOnShutdown(server);
 
   server.addHook('onRequest', ({ headers }, reply, done) => {
     reply.headers(DEFAULT_HEADERS);

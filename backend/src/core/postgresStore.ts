@@ -9,6 +9,7 @@ import { createPostgresRingRepository } from '../rings/postgresRingRepository';
 import { createPostgresSubscriptionRepository } from '../subscriptions/postgresSubscriptionRepository';
 import { createPostgresTokenRepository } from '../tokens/postgresTokenRepository';
 import { createDatabase, runTransaction, type Database } from './database';
+import { createKeyedQueue } from './keyedQueue';
 import { owners } from './schema';
 import { OwnerNotFoundError, type Repositories, type Store } from './store';
 
@@ -26,20 +27,24 @@ function createRepositories(database: Database): Repositories {
 
 export function createPostgresStore(pool: pg.Pool): Store {
   const database = createDatabase(pool);
+  const enqueueByOwner = createKeyedQueue();
 
   return {
     ...createRepositories(database),
 
     withOwnerLock(ownerId, operation) {
-      return runTransaction(pool, async (transaction) => {
-        const [owner] = await transaction
-          .update(owners)
-          .set({ revision: sql`${owners.revision} + 1` })
-          .where(eq(owners.id, ownerId))
-          .returning();
-        if (!owner) throw new OwnerNotFoundError();
-        return operation(createRepositories(transaction), owner);
-      });
+      // Waiting in the process first keeps a busy owner from occupying every connection.
+      return enqueueByOwner(ownerId, () =>
+        runTransaction(pool, async (transaction) => {
+          const [owner] = await transaction
+            .update(owners)
+            .set({ revision: sql`${owners.revision} + 1` })
+            .where(eq(owners.id, ownerId))
+            .returning();
+          if (!owner) throw new OwnerNotFoundError();
+          return operation(createRepositories(transaction), owner);
+        }),
+      );
     },
 
     withSubscriptionLock(subscriptionId, operation) {

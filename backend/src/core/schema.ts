@@ -135,6 +135,7 @@ export const subscriptions = pgTable('subscriptions', {
   purchasedAt: defineTimestamp().notNull(),
   signedAt: defineTimestamp().notNull(),
   expiresAt: defineTimestamp().notNull(),
+  revokedAt: defineTimestamp(),
   gracePeriodExpiresAt: defineTimestamp(),
   isEntitled: boolean().notNull(),
 });

@@ -10,10 +10,13 @@ import {
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { SEPARATE_REQUEST_LIMIT } from '../core/httpServer';
 import type { ChangeRecord, EventRecord } from './eventRepository';
 import type { EventService } from './eventService';
 
 const params = z.object({ eventId: z.guid().toLowerCase() });
+
+const photoOptions = { schema: { params }, config: SEPARATE_REQUEST_LIMIT };
 
 function serializeEvent(event: EventRecord): RingEvent {
   return {
@@ -80,23 +83,15 @@ export const eventRoutes: FastifyPluginCallbackZod<{ eventService: EventService 
     return reply.status(204).send();
   });
 
-  server.get(
-    '/events/:eventId/photo',
-    { schema: { params } },
-    async ({ ownerId, params }, reply) => {
-      const bytes = await eventService.getPhoto(ownerId, params.eventId, 'image');
-      return reply.type('image/jpeg').send(bytes);
-    },
-  );
+  server.get('/events/:eventId/photo', photoOptions, async ({ ownerId, params }, reply) => {
+    const bytes = await eventService.getPhoto(ownerId, params.eventId, 'image');
+    return reply.type('image/jpeg').send(bytes);
+  });
 
-  server.get(
-    '/events/:eventId/thumbnail',
-    { schema: { params } },
-    async ({ ownerId, params }, reply) => {
-      const bytes = await eventService.getPhoto(ownerId, params.eventId, 'thumbnail');
-      return reply.type('image/jpeg').send(bytes);
-    },
-  );
+  server.get('/events/:eventId/thumbnail', photoOptions, async ({ ownerId, params }, reply) => {
+    const bytes = await eventService.getPhoto(ownerId, params.eventId, 'thumbnail');
+    return reply.type('image/jpeg').send(bytes);
+  });
 
   done();
 };

@@ -19,15 +19,11 @@ export interface ProviderTokenCache {
 /** APNs refuses a renewal within 20 minutes, and a token older than 60 minutes. */
 const TOKEN_LIFETIME_MS = 40 * MINUTE_MS;
 
-/** Throws if `credentials.key` is not a P-256 private key. */
 export function createProviderTokenCache(
   credentials: ApnsCredentials,
   clock: Clock,
 ): ProviderTokenCache {
   const privateKey = createPrivateKey(credentials.key);
-  if (privateKey.asymmetricKeyDetails?.namedCurve !== 'prime256v1') {
-    throw new Error('The APNs key must be a P-256 private key');
-  }
 
   let cached: { signing: Promise<string>; expiresAtMs: number; token?: string } | null = null;
 

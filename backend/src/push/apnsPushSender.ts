@@ -34,7 +34,6 @@ function limitDuration(sending: Promise<PushResult>): Promise<PushResult> {
   });
 }
 
-/** Throws if `config.key` is not a P-256 private key. */
 export function createApnsPushSender(options: ApnsPushSenderOptions): ApnsPushSender {
   const { config, devices, clock, logger } = options;
   const providerTokens = createProviderTokenCache(config, clock);

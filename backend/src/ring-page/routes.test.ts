@@ -13,7 +13,7 @@ const DOORBELL = { label: 'Front', notesAllowed: true, photosAllowed: true, stat
 
 async function createServer({ requestLimitPerMinute = 100 } = {}) {
   const ringService = {
-    findDoorbell: vi.fn().mockResolvedValue(DOORBELL),
+    getDoorbell: vi.fn().mockResolvedValue(DOORBELL),
     ring: vi.fn().mockResolvedValue({ eventId: 'id', noteAccepted: true, photoAccepted: false }),
   };
   const server = await createHttpServer({ requestLimitPerMinute }, createLogger('silent'));
@@ -80,7 +80,7 @@ describe('GET /r/:token', () => {
 
   it.each(['/r', '/r/', '/r/token/extra'])('answers %s with an HTML 404', async (url) => {
     const { server, ringService } = await createServer();
-    ringService.findDoorbell.mockResolvedValue(null);
+    ringService.getDoorbell.mockRejectedValue(new ApiError('not_active'));
 
     const response = await server.inject(url);
 
@@ -88,19 +88,19 @@ describe('GET /r/:token', () => {
     expect(response.body).toContain('>This doorbell is no longer active</h1>');
   });
 
-  it('answers with an HTML 429 over the request limit', async () => {
+  it('asks the visitor to wait over the request limit', async () => {
     const { server } = await createServer({ requestLimitPerMinute: 1 });
     await server.inject('/r/token');
 
     const response = await server.inject('/r/token');
 
     expect(response.statusCode).toBe(429);
-    expect(response.body).toContain('>Try again</a>');
+    expect(response.body).toContain('>Please wait a moment before ringing again<');
   });
 
   it('reveals nothing about an unexpected error', async () => {
     const { server, ringService } = await createServer();
-    ringService.findDoorbell.mockRejectedValue(new Error('secret detail'));
+    ringService.getDoorbell.mockRejectedValue(new Error('secret detail'));
 
     const response = await server.inject('/r/token');
 

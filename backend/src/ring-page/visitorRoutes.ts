@@ -1,11 +1,10 @@
 import formBody from '@fastify/formbody';
-import { ERROR_STATUSES } from '@dingdot/contract/errors';
 import { ringBodySchema } from '@dingdot/contract/schemas/rings';
 import { cleanNote } from '@dingdot/contract/text';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError, RateLimitError } from '../core/apiError';
-import { toApiError } from '../core/errorHandler';
+import { prepareErrorReply } from '../core/errorHandler';
 import type { RingService } from '../rings/ringService';
 import type { SendPage } from './pageSender';
 import { createVisitorPageData, pageQuerySchema, type VisitorPageState } from './visitorPage';
@@ -41,14 +40,8 @@ export async function visitorRoutes(
     return sendPage(reply, 'visitor', createVisitorPageData(reply.request, state));
   }
 
-  async function getDoorbell(token: string) {
-    const doorbell = await ringService.findDoorbell(token);
-    if (!doorbell) throw new ApiError('not_active');
-    return doorbell;
-  }
-
   async function showPage(request: PageRequest, reply: FastifyReply) {
-    const doorbell = await getDoorbell(request.params.token);
+    const doorbell = await ringService.getDoorbell(request.params.token);
     const { result, omitted } = pageQuerySchema.parse(request.query);
     return result === 'sent'
       ? sendVisitorPage(reply, { view: 'sent', doorbell, isNoteOmitted: omitted === 'note' })
@@ -70,23 +63,26 @@ export async function visitorRoutes(
         return redirectToResult(request, reply, new URLSearchParams({ result: 'wait' }));
 
       // A redirect would discard the note, or expose it in the URL.
-      const doorbell = await getDoorbell(token);
-      reply.code(ERROR_STATUSES.rate_limited).header('retry-after', error.retryAfterSeconds);
+      const doorbell = await ringService.getDoorbell(token);
+      prepareErrorReply(error, reply);
       return sendVisitorPage(reply, { view: 'form', doorbell, notice: 'wait', note });
     }
   }
 
   app.setErrorHandler((error, request, reply) => {
-    const apiError = toApiError(error);
-    const status = ERROR_STATUSES[apiError.code];
-    if (status >= 500) request.log.error({ err: error }, 'Page request failed');
-    if (apiError instanceof RateLimitError) reply.header('retry-after', apiError.retryAfterSeconds);
+    const { code } = prepareErrorReply(error, reply);
+    if (code === 'not_active') return sendVisitorPage(reply, { view: 'inactive' });
 
-    reply.code(status);
-    if (apiError.code === 'not_active') return sendVisitorPage(reply, { view: 'inactive' });
-    if (request.method !== 'POST') return sendVisitorPage(reply, { view: 'unavailable' });
-    const note = readNote(request);
-    return sendVisitorPage(reply, { view: 'form', doorbell: null, notice: 'failed', note });
+    const notice = code === 'rate_limited' ? 'wait' : 'failed';
+    if (notice === 'failed' && request.method !== 'POST') {
+      return sendVisitorPage(reply, { view: 'unavailable' });
+    }
+    return sendVisitorPage(reply, {
+      view: 'form',
+      doorbell: null,
+      notice,
+      note: readNote(request),
+    });
   });
 
   await app.register(formBody);

@@ -2,14 +2,11 @@ import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@dingdot/contract/limits';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-interface ProcessedPhoto {
-  image: Buffer;
-  thumbnail: Buffer;
-}
+import type { Photo } from '../events/eventRepository';
 
 export interface PhotoProcessor {
   /** Resolves with null if `bytes` is not a readable JPEG within the limits, or the queue is full. */
-  processPhoto(bytes: Buffer): Promise<ProcessedPhoto | null>;
+  processPhoto(bytes: Buffer): Promise<Photo | null>;
 }
 
 /** A baseline JPEG is decoded in strips at a reduced scale, so this limit bounds CPU time. */
@@ -54,7 +51,7 @@ async function encodeImage(bytes: Buffer): Promise<Buffer | null> {
   return image.length <= MAX_PHOTO_BYTES ? image : null;
 }
 
-async function encodePhoto(bytes: Buffer): Promise<ProcessedPhoto | null> {
+async function encodePhoto(bytes: Buffer): Promise<Photo | null> {
   const image = await encodeImage(bytes);
   if (!image) return null;
 

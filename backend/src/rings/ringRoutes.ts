@@ -1,11 +1,14 @@
 import { idempotencyKeySchema, ringBodySchema } from '@dingdot/contract/schemas/rings';
 import multipart from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { ApiError } from '../core/apiError';
+import { SEPARATE_REQUEST_LIMIT } from '../core/httpServer';
+import type { RingKey } from './ringRepository';
 import type { RingService } from './ringService';
-import { createUploadReader, MULTIPART_LIMITS } from './ringUpload';
+import { MULTIPART_LIMITS, readUpload } from './ringUpload';
+import { createUploadBudget } from './uploadBudget';
 
 const params = z.object({ token: z.string() });
 const headers = z.object({ 'idempotency-key': idempotencyKeySchema.optional() });
@@ -15,13 +18,22 @@ export const ringRoutes: FastifyPluginAsyncZod<{ ringService: RingService }> = a
   { ringService },
 ) => {
   await server.register(multipart, { limits: MULTIPART_LIMITS });
-  const withUpload = createUploadReader();
+  const uploadBudget = createUploadBudget();
 
-  server.get('/ring/:token', { schema: { params } }, async ({ params }) => {
-    const doorbell = await ringService.findDoorbell(params.token);
-    if (!doorbell) throw new ApiError('not_active');
-    return doorbell;
-  });
+  async function ringWithUpload(request: FastifyRequest, key: RingKey) {
+    // Only a dot that accepts photos may use the budget that all doors share.
+    const acceptsPhotos = await ringService.acceptsPhotos(key.token);
+    const reservation = acceptsPhotos ? uploadBudget.createReservation() : null;
+    try {
+      return await ringService.ring({ ...key, ...(await readUpload(request, reservation)) });
+    } finally {
+      reservation?.release();
+    }
+  }
+
+  server.get('/ring/:token', { schema: { params } }, ({ params }) =>
+    ringService.getDoorbell(params.token),
+  );
 
   server.post(
     '/ring/:token',
@@ -32,7 +44,7 @@ export const ringRoutes: FastifyPluginAsyncZod<{ ringService: RingService }> = a
         idempotencyKey: request.headers['idempotency-key'],
       };
       const receipt = request.isMultipart()
-        ? await withUpload(request, (upload) => ringService.ring({ ...key, ...upload }))
+        ? await ringWithUpload(request, key)
         : await ringService.ring({ ...key, note: request.body?.note });
       return reply.status(201).send(receipt);
     },
@@ -40,7 +52,10 @@ export const ringRoutes: FastifyPluginAsyncZod<{ ringService: RingService }> = a
 
   server.get(
     '/ring/:token/events/:eventId/reply',
-    { schema: { params: params.extend({ eventId: z.string().toLowerCase() }) } },
+    {
+      schema: { params: params.extend({ eventId: z.string().toLowerCase() }) },
+      config: SEPARATE_REQUEST_LIMIT,
+    },
     ({ params }) => ringService.getReplyStatus(params.token, params.eventId),
   );
 };

@@ -27,10 +27,14 @@ interface Dependencies {
   clock: Clock;
 }
 
+async function findContext(rings: RingRepository, key: RingKey): Promise<RingContext | null> {
+  return isWellFormedToken(key.token) ? rings.findContext(key) : null;
+}
+
 export function createRingService({ store, outbox, photoProcessor, clock }: Dependencies) {
   /** Resolves with the context of a replay or of an acceptable ring; rejects any other. */
   async function checkRing(rings: RingRepository, key: RingKey): Promise<RingContext> {
-    const context = isWellFormedToken(key.token) ? await rings.findContext(key) : null;
+    const context = await findContext(rings, key);
     if (context?.previousReceipt) return context;
     if (!context?.active) throw new ApiError('not_active');
 
@@ -64,11 +68,16 @@ export function createRingService({ store, outbox, photoProcessor, clock }: Depe
   }
 
   return {
-    async findDoorbell(token: string): Promise<Doorbell | null> {
-      const context = isWellFormedToken(token) ? await store.rings.findContext({ token }) : null;
-      if (!context?.active) return null;
+    async getDoorbell(token: string): Promise<Doorbell> {
+      const context = await findContext(store.rings, { token });
+      if (!context?.active) throw new ApiError('not_active');
       const { label, notesAllowed, photosAllowed } = context;
       return { label, notesAllowed, photosAllowed, state: 'active' };
+    },
+
+    async acceptsPhotos(token: string): Promise<boolean> {
+      const context = await findContext(store.rings, { token });
+      return context !== null && context.active && context.photosAllowed;
     },
 
     async ring(request: RingRequest): Promise<RingReceipt> {
@@ -98,8 +107,7 @@ export function createRingService({ store, outbox, photoProcessor, clock }: Depe
       if (!createdAt || !isReplyWindowOpen(createdAt, clock.now())) throw new ApiError('not_found');
 
       const event = await store.events.find(eventId);
-      if (event && event.token !== token) throw new ApiError('not_found');
-      return { reply: event?.reply ?? null };
+      return { reply: event?.token === token ? event.reply : null };
     },
   };
 }

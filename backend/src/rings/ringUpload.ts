@@ -4,10 +4,9 @@ import type { FastifyRequest } from 'fastify';
 
 import { ApiError } from '../core/apiError';
 import { MAX_NOTE_BYTES, type RingRequest } from './ringService';
+import type { Reservation } from './uploadBudget';
 
 const MAX_UPLOAD_BYTES = 4 * 1024 * 1024;
-/** The total for all uploads of one process. A photo that does not fit is dropped. */
-const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
 export const MULTIPART_LIMITS = {
   files: 1,
@@ -25,27 +24,28 @@ function assertUploadSize(byteCount: number): void {
   }
 }
 
-async function readPhoto(part: MultipartFile, reserveBytes: (byteCount: number) => boolean) {
+async function readPhoto({ file }: MultipartFile, reservation: Reservation | null) {
   let chunks: Buffer[] | undefined = [];
   // A dropped photo is still read to its end, because the note may follow it.
-  for await (const chunk of part.file as AsyncIterable<Buffer>) {
-    assertUploadSize(part.file.bytesRead);
-    if (chunks && part.file.bytesRead <= MAX_PHOTO_BYTES && reserveBytes(chunk.length)) {
+  for await (const chunk of file as AsyncIterable<Buffer>) {
+    assertUploadSize(file.bytesRead);
+    if (chunks && file.bytesRead <= MAX_PHOTO_BYTES && reservation?.tryGrow(chunk.length)) {
       chunks.push(chunk);
     } else {
       chunks = undefined;
+      reservation?.release();
     }
   }
   return chunks && Buffer.concat(chunks);
 }
 
-async function readUpload(request: FastifyRequest, reserveBytes: (byteCount: number) => boolean) {
+async function readParts(request: FastifyRequest, reservation: Reservation | null) {
   const upload: Upload = {};
   for await (const part of request.parts()) {
     if (part.fieldname === 'note' && part.type === 'field' && typeof part.value === 'string') {
       upload.note = part.value;
     } else if (part.fieldname === 'photo' && part.type === 'file') {
-      upload.photo = await readPhoto(part, reserveBytes);
+      upload.photo = await readPhoto(part, reservation);
     } else {
       throw new ApiError('invalid_request', 'body: only a note field and a photo file are allowed');
     }
@@ -60,28 +60,11 @@ function throwUploadError(error: unknown): never {
   throw new ApiError('invalid_request', 'body: is not complete multipart form data');
 }
 
-export function createUploadReader() {
-  let bufferedBytes = 0;
-
-  /** Reads a multipart ring. Its photo counts as buffered until `operation` settles. */
-  return async function withUpload<T>(
-    request: FastifyRequest,
-    operation: (upload: Upload) => Promise<T>,
-  ): Promise<T> {
-    assertUploadSize(Number(request.headers['content-length'] ?? 0));
-
-    let reservedBytes = 0;
-    function reserveBytes(byteCount: number): boolean {
-      if (bufferedBytes + byteCount > MAX_BUFFERED_BYTES) return false;
-      bufferedBytes += byteCount;
-      reservedBytes += byteCount;
-      return true;
-    }
-
-    try {
-      return await operation(await readUpload(request, reserveBytes).catch(throwUploadError));
-    } finally {
-      bufferedBytes -= reservedBytes;
-    }
-  };
+/** Reads a multipart ring. The photo is dropped if `reservation` is null or cannot hold it. */
+export function readUpload(
+  request: FastifyRequest,
+  reservation: Reservation | null,
+): Promise<Upload> {
+  assertUploadSize(Number(request.headers['content-length'] ?? 0));
+  return readParts(request, reservation).catch(throwUploadError);
 }

@@ -5,21 +5,27 @@ export function getSubscriptionId(transaction: VerifiedTransaction): string {
   return `${transaction.environment}:${transaction.originalTransactionId}`;
 }
 
+function getLaterDate(left: Date | null, right: Date | null): Date | null {
+  return left && (!right || left > right) ? left : right;
+}
+
 /** Returns the subscription's state after `transaction` arrives at `now`. */
 export function applyTransaction(
   stored: SubscriptionRecord | null,
   transaction: VerifiedTransaction,
   now: Date,
 ): SubscriptionRecord {
-  const { productId, purchasedAt, signedAt, expiresAt, revokedAt, renewal } = transaction;
-  const isSamePurchase = stored?.purchasedAt.getTime() === purchasedAt.getTime();
-  if (stored && (isSamePurchase ? signedAt < stored.signedAt : purchasedAt < stored.purchasedAt)) {
-    return stored;
-  }
+  if (stored && transaction.purchasedAt < stored.purchasedAt) return stored;
 
-  // Only renewal info carries the grace period, so a transaction without it does not end one.
-  const knownGracePeriod = isSamePurchase ? stored.gracePeriodExpiresAt : null;
-  const gracePeriodExpiresAt = renewal ? renewal.gracePeriodExpiresAt : knownGracePeriod;
+  // The App Store and each device send their own copies of one purchase, in any order.
+  const storedCopy =
+    stored?.purchasedAt.getTime() === transaction.purchasedAt.getTime() ? stored : null;
+  const { productId, purchasedAt, signedAt, expiresAt, revokedAt } =
+    storedCopy && storedCopy.signedAt > transaction.signedAt ? storedCopy : transaction;
+  const gracePeriodExpiresAt = getLaterDate(
+    storedCopy?.gracePeriodExpiresAt ?? null,
+    transaction.renewal?.gracePeriodExpiresAt ?? null,
+  );
   const isInGracePeriod = gracePeriodExpiresAt !== null && now < gracePeriodExpiresAt;
 
   return {
@@ -28,6 +34,7 @@ export function applyTransaction(
     purchasedAt,
     signedAt,
     expiresAt,
+    revokedAt,
     gracePeriodExpiresAt,
     isEntitled: !revokedAt && (now < expiresAt || isInGracePeriod),
   };

@@ -1,7 +1,8 @@
 import { and, desc, eq, getTableColumns, notExists } from 'drizzle-orm';
 
 import type { Database } from '../core/database';
-import { ownerSubscriptions, subscriptions } from '../core/schema';
+import { owners, ownerSubscriptions, subscriptions } from '../core/schema';
+import { OwnerNotFoundError } from '../core/store';
 import type { SubscriptionRepository } from './subscriptionRepository';
 
 export function createPostgresSubscriptionRepository(database: Database): SubscriptionRepository {
@@ -43,10 +44,22 @@ export function createPostgresSubscriptionRepository(database: Database): Subscr
     },
 
     async linkOwner(subscriptionId, ownerId) {
+      const [owner] = await database
+        .select({ id: owners.id })
+        .from(owners)
+        .where(eq(owners.id, ownerId))
+        .for('key share');
+      if (!owner) throw new OwnerNotFoundError();
       await database.insert(ownerSubscriptions).values({ subscriptionId, ownerId });
     },
 
     async deleteIfUnlinked(subscriptionId) {
+      // Of two owners who erase at once, the second waits here and then sees no link left.
+      await database
+        .select()
+        .from(subscriptions)
+        .where(eq(subscriptions.id, subscriptionId))
+        .for('update');
       await database
         .delete(subscriptions)
         .where(and(eq(subscriptions.id, subscriptionId), notExists(selectLinks(subscriptionId))));

@@ -6,6 +6,7 @@ export interface SubscriptionRecord {
   purchasedAt: Date;
   signedAt: Date;
   expiresAt: Date;
+  revokedAt: Date | null;
   gracePeriodExpiresAt: Date | null;
   /** Decided when the transaction arrives, and never by a timer. */
   isEntitled: boolean;
@@ -17,6 +18,7 @@ export interface SubscriptionRepository {
   listByOwner(ownerId: string): Promise<SubscriptionRecord[]>;
   listOwnerIds(subscriptionId: string): Promise<string[]>;
   save(record: SubscriptionRecord): Promise<void>;
+  /** Rejects with `OwnerNotFoundError` if the owner has been erased. */
   linkOwner(subscriptionId: string, ownerId: string): Promise<void>;
   deleteIfUnlinked(subscriptionId: string): Promise<void>;
 }

@@ -29,6 +29,9 @@ export function createSubscriptionService({
     const subscriptionId = getSubscriptionId(transaction);
     return store.withSubscriptionLock(subscriptionId, async ({ subscriptions }) => {
       const ownerIds = await subscriptions.listOwnerIds(subscriptionId);
+      // Storing a notification that concerns no owner would bring back erased data.
+      if (senderId === null && ownerIds.length === 0) return [];
+
       const isNewOwner = senderId !== null && !ownerIds.includes(senderId);
       if (isNewOwner && ownerIds.length >= MAX_OWNERS_PER_SUBSCRIPTION) {
         const detail = `subscription already serves ${MAX_OWNERS_PER_SUBSCRIPTION} owners`;

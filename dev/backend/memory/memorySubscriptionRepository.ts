@@ -1,3 +1,4 @@
+import { OwnerNotFoundError } from '@dingdot/backend/core/store';
 import type { SubscriptionRepository } from '@dingdot/backend/subscriptions/subscriptionRepository';
 
 import type { MemoryTables } from './memoryTables';
@@ -30,6 +31,7 @@ export function createMemorySubscriptionRepository(tables: MemoryTables): Subscr
     },
 
     async linkOwner(subscriptionId, ownerId) {
+      if (!tables.owners.has(ownerId)) throw new OwnerNotFoundError();
       subscriptionLinks.set(`${subscriptionId}/${ownerId}`, { subscriptionId, ownerId });
     },
 

@@ -70,3 +70,12 @@ test('it reaches more owners than one page holds', async ({ backend, database })
 
   expect(await database.query('select id from event_tombstones')).toHaveLength(101);
 });
+
+test('a backend purges when it starts', async ({ backend, startBackend, owner, dot }) => {
+  backend.clock.advance(-15 * DAY_MS);
+  await backend.createEvent(dot);
+
+  await (await startBackend()).app.ready();
+
+  await expect.poll(owner.listEvents, { timeout: 10_000 }).toEqual([]);
+});

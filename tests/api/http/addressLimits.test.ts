@@ -54,3 +54,14 @@ test('the addresses of one IPv6 /64 share a limit', async ({ startBackend }) => 
     200, 429,
   ]);
 });
+
+test.for(['/events/1/thumbnail', '/events/1/photo', '/ring/x/events/1/reply'])(
+  'GET %s does not use up the limit of other routes',
+  async (url, { startBackend }) => {
+    const backend = await startBackend({ requestLimitPerMinute: 1 });
+
+    await backend.sendRequest('GET', url);
+
+    expect(await listStatuses(backend, 'GET', '/healthz', SAME_CLIENT)).toEqual([200, 429]);
+  },
+);

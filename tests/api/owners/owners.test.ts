@@ -132,6 +132,15 @@ describe('erasing', () => {
     expect(await backend.ring(dot)).toMatchObject({ status: 404, body: { error: 'not_active' } });
   });
 
+  test('owners who erase at once leave no shared subscription', async ({ backend, database }) => {
+    const owners = await Promise.all(Array.from({ length: 5 }, () => backend.createOwner()));
+    for (const owner of owners) await owner.submitTransaction(backend.appStore.signTransaction());
+
+    await Promise.all(owners.map((owner) => owner.sendRequest('DELETE', '/owners/me')));
+
+    expect(await database.query('select id from subscriptions')).toEqual([]);
+  });
+
   test('another owner of the same subscription stays Premium', async ({ premiumOwner, owner }) => {
     await owner.submitTransaction(premiumOwner.signTransaction());
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@dingdot/contract/time';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { test } from '../support/fixtures';
 
@@ -89,18 +89,21 @@ test("concurrent rings at an owner's ten dots are all accepted", async ({
   expect(await premiumOwner.listEvents()).toHaveLength(10);
 });
 
-test("a locked owner does not delay another owner's ring", async ({
+test("rings that wait for a locked owner do not delay another owner's ring", async ({
   backend,
   store,
   dot,
   photoDot,
 }) => {
-  let blockedRing;
+  let blockedRings;
 
-  const response = await store.withOwnerLock(dot.ownerRef, () => {
-    blockedRing = backend.ring(dot);
+  const response = await store.withOwnerLock(dot.ownerRef, async () => {
+    const withOwnerLock = vi.spyOn(store, 'withOwnerLock');
+    blockedRings = Promise.all(Array.from({ length: 20 }, () => backend.ring(dot)));
+    await vi.waitUntil(() => withOwnerLock.mock.calls.length === 20, { timeout: 4_000 });
     return backend.ring(photoDot);
   });
+  await blockedRings;
 
-  expect([response.status, (await blockedRing).status]).toEqual([201, 201]);
+  expect(response.status).toBe(201);
 });

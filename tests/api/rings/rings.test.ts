@@ -99,6 +99,7 @@ describe('an inactive token', () => {
     ['short', 'abc'],
     ['overlong', 'x'.repeat(500)],
     ['with NUL', '%00'.repeat(32)],
+    ['with a stray percent sign', 'abc%E0%'],
   ])('%s gets not_active', async ([, token], { backend }) => {
     expect(await backend.ring({ token })).toMatchObject(NOT_ACTIVE);
   });

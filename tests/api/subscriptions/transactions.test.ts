@@ -92,6 +92,31 @@ describe('from the app', () => {
     expect((await owner.submitTransaction(transaction)).body.tier).toBe('premium');
   });
 
+  test('older renewal info without the grace period does not end it', async ({
+    backend,
+    owner,
+  }) => {
+    const [transaction, oldRenewalInfo] = [owner.signTransaction(), owner.signRenewalInfo()];
+    backend.clock.advance(31 * DAY_MS);
+    const gracePeriodExpiresDate = backend.clock.now().getTime() + DAY_MS;
+    await owner.submitTransaction(transaction, owner.signRenewalInfo({ gracePeriodExpiresDate }));
+
+    expect((await owner.submitTransaction(transaction, oldRenewalInfo)).body.tier).toBe('premium');
+  });
+
+  test('an earlier signed copy of the stored purchase ends Premium after its expiry', async ({
+    backend,
+    owner,
+  }) => {
+    const purchaseDate = backend.clock.now().getTime();
+    const deviceCopy = owner.signTransaction();
+    backend.clock.advance(5_000);
+    await owner.submitTransaction(owner.signTransaction({ purchaseDate }));
+    backend.clock.advance(31 * DAY_MS);
+
+    expect((await owner.submitTransaction(deviceCopy)).body.tier).toBe('free');
+  });
+
   test('an owner stays Premium while any subscription is entitled', async ({ premiumOwner }) => {
     await premiumOwner.submitTransaction(
       premiumOwner.signTransaction({ originalTransactionId: '2' }),
@@ -132,6 +157,22 @@ describe('from the App Store', () => {
     );
 
     expect([await getTier(premiumOwner), await getTier(owner)]).toEqual(['free', 'free']);
+  });
+
+  test("a renewal of an erased owner's subscription stores nothing", async ({
+    backend,
+    premiumOwner,
+    database,
+  }) => {
+    await premiumOwner.sendRequest('DELETE', '/owners/me');
+    const signedTransactionInfo = premiumOwner.signTransaction();
+
+    await sendNotification(
+      backend,
+      backend.appStore.signNotification('DID_RENEW', { signedTransactionInfo }),
+    );
+
+    expect(await database.query('select id from subscriptions')).toEqual([]);
   });
 
   test('a test notification gets 200', async ({ backend }) => {

@@ -11,7 +11,7 @@ const rejectAsUnavailable = () => Promise.reject(new ApiError('unavailable'));
 const server = await createHttpServer({ requestLimitPerMinute: 100 }, createLogger('silent'));
 await server.register(ringPageRoutes, {
   pageAssets: await compilePageAssets(),
-  ringService: { findDoorbell: rejectAsUnavailable, ring: rejectAsUnavailable },
+  ringService: { getDoorbell: rejectAsUnavailable, ring: rejectAsUnavailable },
 });
 process.on('disconnect', () => process.exit());
 process.send(await server.listen({ host: '127.0.0.1', port: 0 }));
