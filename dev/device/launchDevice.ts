@@ -4,7 +4,7 @@ import { createControlClient, type ControlClient } from '../backend/controlClien
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { SCENARIOS } from '../scenarios/scenarios';
 import type { ScenarioId } from '../scenarios/scenarioTitles';
-import { restoreDevice, serializeDevice, SNAPSHOT_KEY, subscribeToDevice } from './deviceSnapshot';
+import { restoreDevice, serializeDevice, SNAPSHOT_KEY } from './deviceSnapshot';
 
 const PUSH_POLL_INTERVAL_MS = 500;
 
@@ -25,8 +25,8 @@ async function pollPushes(services: FakeServices, backend: ControlClient) {
   setTimeout(() => void pollPushes(services, backend), PUSH_POLL_INTERVAL_MS);
 }
 
-/** Returns the fakes in the state of `scenarioId`, or else as the previous launch left them. */
-export async function launchDevice(apiUrl: string, scenarioId?: ScenarioId): Promise<FakeServices> {
+/** Returns the fakes in the state of `scenarioId`, or else as `saveDevice` last saved them. */
+export async function launchDevice(apiUrl: string, scenarioId?: ScenarioId) {
   const services = createFakeServices({ apiUrl });
   const backend = createControlClient(apiUrl);
   const { storageId } = await backend.getStatus();
@@ -41,7 +41,6 @@ export async function launchDevice(apiUrl: string, scenarioId?: ScenarioId): Pro
 
   const saveDevice = () => AsyncStorage.setItem(SNAPSHOT_KEY, serializeDevice(services, storageId));
   await saveDevice();
-  subscribeToDevice(services, () => void saveDevice());
   void pollPushes(services, backend);
-  return services;
+  return { services, saveDevice };
 }

@@ -9,6 +9,7 @@ import { registerDevMenuItems } from 'expo-dev-client';
 import type { ComponentType } from 'react';
 
 import { DevApp } from '../device/DevApp';
+import { subscribeToDevice } from '../device/deviceSnapshot';
 import { getDevApiUrl, launchDevice } from '../device/launchDevice';
 import { SCENARIO_IDS, SCENARIO_TITLES, type ScenarioId } from '../scenarios/scenarioTitles';
 
@@ -33,10 +34,11 @@ export async function loadIphoneRoot(): Promise<ComponentType> {
 
   const storedId = await AsyncStorage.getItem(NEXT_SCENARIO_KEY);
   await AsyncStorage.removeItem(NEXT_SCENARIO_KEY);
-  const fakes = await launchDevice(
+  const { services: fakes, saveDevice } = await launchDevice(
     getDevApiUrl(),
     SCENARIO_IDS.find((scenarioId) => scenarioId === storedId),
   );
+  subscribeToDevice(fakes, () => void saveDevice());
 
   const services = {
     ...fakes,

@@ -19,7 +19,10 @@ export async function loadPhoneRoot(): Promise<ComponentType> {
   const scenarioId = parseScenarioId(location.search);
   if (scenarioId) history.replaceState(null, '', location.pathname);
 
-  const services = await launchDevice(window.launchOptions?.apiUrl ?? getDevApiUrl(), scenarioId);
+  const apiUrl = window.launchOptions?.apiUrl ?? getDevApiUrl();
+  const { services, saveDevice } = await launchDevice(apiUrl, scenarioId);
+  // localStorage is synchronous, so saving a long log after each change would block the page.
+  window.addEventListener('pagehide', () => void saveDevice());
   await connectBrowserEffects(services);
   window.launchOptions?.beforeLaunch?.(services);
   const { DevApp } = await import('../device/DevApp');
