@@ -2,7 +2,7 @@ import './timeWheel.css';
 
 import { useTimePattern } from '@dingdot/frontend/hooks/useTimePattern';
 import type { TimePickerProps } from '@dingdot/frontend/services/ports';
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 
 /** Must equal `--row-height` in timeWheel.css. */
 const ROW_HEIGHT_PX = 32;
@@ -27,17 +27,17 @@ function WheelColumn({ label, texts, selectedIndex, onSelect }: ColumnProps) {
     columnRef.current?.scrollTo({ top: selectedIndex * ROW_HEIGHT_PX });
   }, [selectedIndex]);
 
+  useEffect(() => {
+    const column = columnRef.current;
+    if (!column) return;
+    column.onscrollend = () => {
+      const index = Math.round(column.scrollTop / ROW_HEIGHT_PX);
+      if (index !== selectedIndex) onSelect(index);
+    };
+  }, [selectedIndex, onSelect]);
+
   return (
-    <div
-      ref={columnRef}
-      role="listbox"
-      aria-label={label}
-      tabIndex={0}
-      onScrollEnd={({ currentTarget }) => {
-        const index = Math.round(currentTarget.scrollTop / ROW_HEIGHT_PX);
-        if (index !== selectedIndex) onSelect(index);
-      }}
-    >
+    <div ref={columnRef} role="listbox" aria-label={label} tabIndex={0}>
       {texts.map((text, index) => (
         <div
           key={text}
