@@ -11,7 +11,7 @@ export default function NotFoundScreen() {
         tone="neutral"
         title="This link leads nowhere"
         message="It may be incomplete or out of date."
-        action={{ label: 'Go to Dots', onPress: () => router.dismissTo('/') }}
+        action={{ label: 'Go to Dots', variant: 'secondary', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );

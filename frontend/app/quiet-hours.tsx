@@ -1,5 +1,5 @@
-import { LoadFailure } from '../components/dots/LoadFailure';
 import { QuietHoursEditor } from '../components/settings/QuietHoursEditor';
+import { LoadFailure } from '../components/status/LoadFailure';
 import { Screen } from '../components/ui/Screen';
 import { Skeleton, SkeletonGroup } from '../components/ui/Skeleton';
 import { useMuteSchedule } from '../hooks/usePreferences';

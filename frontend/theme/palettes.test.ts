@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { brand } from './brand';
-import { getToneColors, palettes } from './palettes';
+import { getToneTextColor, palettes } from './palettes';
 
 const MIN_CONTRAST = 4.5;
 const SURFACES = ['background', 'card', 'sheet'] as const;
@@ -50,13 +50,14 @@ describe.each(Object.entries(palettes))('the %s palette reaches 4.5:1', (_scheme
 
   describe.each(SURFACES)('over the %s', (surface) => {
     it.each(TONES)('for the %s tone on its own tint', (tone) => {
-      const { foreground, tint } = getToneColors(colors, tone);
+      const foreground = colors[getToneTextColor(tone)];
+      const { tint } = colors.tones[tone];
 
       expect(getContrast(foreground, tint, colors[surface])).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
 
     it.each(TONES)("for a banner's texts on the %s tint", (tone) => {
-      const { tint } = getToneColors(colors, tone);
+      const { tint } = colors.tones[tone];
 
       const contrasts = [colors.text, colors.textSecondary, colors.accent].map((textColor) =>
         getContrast(textColor, tint, colors[surface]),

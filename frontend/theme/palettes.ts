@@ -9,6 +9,17 @@ export function applyOpacity(hexColor: string, opacity: number): string {
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
 
+interface ToneColors {
+  /** For borders and rings. It never carries text, so it can be brighter than the tone's text. */
+  hue: string;
+  /** The surface behind the tone's text. */
+  tint: string;
+}
+
+function createTone(hue: string, tint = applyOpacity(hue, 0.12)): ToneColors {
+  return { hue, tint };
+}
+
 const dark = {
   background: '#0F1115',
   card: '#161A22',
@@ -31,6 +42,13 @@ const dark = {
   success: '#34D399',
   warning: '#FBBF4D',
   danger: '#FF8080',
+  tones: {
+    accent: createTone(brand.violet, applyOpacity('#A98EFF', 0.12)),
+    neutral: createTone('#A9B1BF'),
+    success: createTone('#34D399'),
+    warning: createTone('#FBBF4D'),
+    danger: createTone('#FF8080'),
+  } satisfies Record<Tone, ToneColors>,
 };
 
 export type Palette = typeof dark;
@@ -56,6 +74,14 @@ const light: Palette = {
   success: '#086B49',
   warning: '#855200',
   danger: '#B92F2F',
+  // The status tints are opaque, because a translucent one turns gray on the beige background.
+  tones: {
+    accent: createTone('#5B3FD9'),
+    neutral: createTone('#555B69'),
+    success: createTone('#10A56F', '#DCF5E9'),
+    warning: createTone('#EE9B00', '#FFF1CE'),
+    danger: createTone('#E5484D', '#FFEBEA'),
+  },
 };
 
 export const palettes: Record<ColorScheme, Palette> = { dark, light };
@@ -65,13 +91,4 @@ export type TextColor =
 
 export function getToneTextColor(tone: Tone): TextColor {
   return tone === 'neutral' ? 'textSecondary' : tone;
-}
-
-export function getToneColors(colors: Palette, tone: Tone) {
-  const foreground = colors[getToneTextColor(tone)];
-  return {
-    foreground,
-    tint: applyOpacity(foreground, 0.12),
-    border: applyOpacity(foreground, 0.32),
-  };
 }

@@ -57,7 +57,7 @@ test('free footer', async ({ app, page, capture }) => {
 
 test('purge date', async ({ app, page, capture }) => {
   await app.open({ ...PREMIUM_LOG, tier: 'expired' });
-  await page.getByText('Your Premium has ended').waitFor();
+  await page.getByText('Older rings will be deleted').waitFor();
   await capture('log-purge-date');
 });
 

@@ -1,6 +1,6 @@
 import { FilterChips } from '../../components/log/FilterChips';
 import { LogList } from '../../components/log/LogList';
-import { OfflineTag } from '../../components/navigation/OfflineTag';
+import { OfflineTag } from '../../components/status/OfflineTag';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useFilteredLog } from '../../hooks/useFilteredLog';
 

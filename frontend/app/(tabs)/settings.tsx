@@ -1,8 +1,5 @@
 import { router } from 'expo-router';
 
-import { OfflineBanner } from '../../components/dots/OfflineBanner';
-import { NotificationsBanner } from '../../components/navigation/NotificationsBanner';
-import { OfflineTag } from '../../components/navigation/OfflineTag';
 import { AppearanceRow } from '../../components/settings/AppearanceRow';
 import { CloudStatusRow } from '../../components/settings/CloudStatusRow';
 import { NotificationsRow } from '../../components/settings/NotificationsRow';
@@ -10,6 +7,9 @@ import { QuietHoursRow } from '../../components/settings/QuietHoursRow';
 import { SubscriptionActions } from '../../components/settings/SubscriptionActions';
 import { SubscriptionCard } from '../../components/settings/SubscriptionCard';
 import { TestRingRow } from '../../components/settings/TestRingRow';
+import { NotificationsBanner } from '../../components/status/NotificationsBanner';
+import { OfflineBanner } from '../../components/status/OfflineBanner';
+import { OfflineTag } from '../../components/status/OfflineTag';
 import { Row } from '../../components/ui/Row';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Section } from '../../components/ui/Section';

@@ -21,7 +21,7 @@ export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
       isOpen={blockedAction !== null}
       icon="create-outline"
       title="Discard changes?"
-      message="What you changed here hasn't been saved."
+      message="They haven't been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={discardChanges}

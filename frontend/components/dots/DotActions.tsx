@@ -3,11 +3,12 @@ import { useState } from 'react';
 
 import type { Dot } from '../../domain/dots';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRotationReminder } from '../../hooks/useRotationReminder';
 import { useServices } from '../../hooks/useServices';
 import { NfcSheet } from '../nfc/NfcSheet';
 import { Banner } from '../ui/Banner';
+import { ButtonPair } from '../ui/ButtonPair';
 import { RowGroup } from '../ui/RowGroup';
-import { ButtonPair } from './ButtonPair';
 import { PauseRow } from './PauseRow';
 import { RotateTokenRow } from './RotateTokenRow';
 
@@ -15,7 +16,8 @@ export function DotActions({ dot }: { dot: Dot }) {
   const { tagWriter } = useServices();
   const isOffline = useIsOffline();
   const [isNfcOpen, setIsNfcOpen] = useState(false);
-  const [isReminderVisible, setIsReminderVisible] = useState(false);
+  const { isReminderActive, setReminderActive } = useRotationReminder(dot.id);
+  const [isStickerReplaced, setIsStickerReplaced] = useState(false);
   const [rotatedDot, setRotatedDot] = useState<Dot | null>(null);
   // Right after a rotation, the `dot` prop can still have the revoked URL.
   const latestDot = rotatedDot && rotatedDot.tokenVersion > dot.tokenVersion ? rotatedDot : dot;
@@ -26,29 +28,45 @@ export function DotActions({ dot }: { dot: Dot }) {
 
   async function offerNewCode(newDot: Dot) {
     setRotatedDot(newDot);
-    setIsReminderVisible(true);
+    setReminderActive(true);
+    setIsStickerReplaced(false);
     if (await tagWriter.isSupported()) setIsNfcOpen(true);
     else openQrScreen();
   }
 
+  function completeReminder() {
+    if (!isReminderActive) return;
+    setReminderActive(false);
+    setIsStickerReplaced(true);
+  }
+
   return (
     <>
-      {isReminderVisible && (
+      {isReminderActive && (
         <Banner
           icon="sync-outline"
           title="Token rotated"
           message="Replace the sticker and any printed code. The old ones no longer ring."
-          onDismiss={() => setIsReminderVisible(false)}
+          onDismiss={() => setReminderActive(false)}
+        />
+      )}
+      {isStickerReplaced && (
+        <Banner
+          tone="success"
+          icon="checkmark-circle-outline"
+          title="Sticker updated"
+          message="If you printed the old code, replace it too."
+          onDismiss={() => setIsStickerReplaced(false)}
         />
       )}
       <ButtonPair
-        primary={{
+        first={{
           label: 'Write NFC tag',
           icon: 'radio-outline',
           isDisabled: isOffline,
           onPress: () => setIsNfcOpen(true),
         }}
-        secondary={{ label: 'Show QR', icon: 'qr-code-outline', onPress: openQrScreen }}
+        second={{ label: 'Show QR', icon: 'qr-code-outline', onPress: openQrScreen }}
       />
       <RowGroup>
         <PauseRow dot={dot} isDisabled={isOffline} />
@@ -58,7 +76,12 @@ export function DotActions({ dot }: { dot: Dot }) {
           onRotated={(newDot) => void offerNewCode(newDot)}
         />
       </RowGroup>
-      <NfcSheet dot={latestDot} isOpen={isNfcOpen} onClose={() => setIsNfcOpen(false)} />
+      <NfcSheet
+        dot={latestDot}
+        isOpen={isNfcOpen}
+        onClose={() => setIsNfcOpen(false)}
+        onWritten={completeReminder}
+      />
     </>
   );
 }

@@ -44,10 +44,12 @@ export function DotCard({ dot, unreadCount }: { dot: Dot; unreadCount: number })
         <Divider />
         <View style={styles.footer}>
           <Icon name="time-outline" size={16} color="textSecondary" />
-          <Text variant="secondary" color="textSecondary" style={styles.lastRing}>
-            {lastRingText}
-          </Text>
-          {unreadCount > 0 && <CountBadge count={unreadCount} suffix="new" />}
+          <View style={styles.activity}>
+            <Text variant="secondary" color="textSecondary" style={styles.lastRing}>
+              {lastRingText}
+            </Text>
+            {unreadCount > 0 && <CountBadge count={unreadCount} suffix="new" />}
+          </View>
           <Icon name="chevron-forward" size={18} color="textTertiary" />
         </View>
       </Surface>
@@ -64,5 +66,7 @@ export const dotCardStyle = {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 24 },
-  lastRing: { flex: 1 },
+  // The badge wraps to its own line instead of narrowing the text.
+  activity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  lastRing: { flexGrow: 1, maxWidth: '100%' },
 });

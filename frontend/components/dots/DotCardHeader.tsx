@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Dot } from '../../domain/dots';
 import { spacing } from '../../theme/tokens';
 import { Mark } from '../ui/Mark';
-import { Text } from '../ui/Text';
 import { DotStatusPill } from './DotStatusPill';
+import { DotTitle } from './DotTitle';
 
 const MARK_SIZE = 44;
 
@@ -13,14 +13,7 @@ export function DotCardHeader({ dot }: { dot: Dot }) {
     <View style={styles.header}>
       <Mark size={MARK_SIZE} isMuted={dot.status !== 'active'} />
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text variant="subheading">{dot.name}</Text>
-          {dot.locationLabel ? (
-            <Text variant="secondary" color="textSecondary">
-              {dot.locationLabel}
-            </Text>
-          ) : null}
-        </View>
+        <DotTitle dot={dot} />
         <DotStatusPill status={dot.status} />
       </View>
     </View>
@@ -39,5 +32,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  texts: { maxWidth: '100%' },
 });

@@ -8,14 +8,14 @@ import { dotSchema } from '../../domain/dotSchema';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getErrorMessage } from '../../services/errorMessage';
-import { Banner } from '../ui/Banner';
+import { OfflineBanner } from '../status/OfflineBanner';
 import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { playHaptic } from '../ui/haptics';
 import { Screen } from '../ui/Screen';
 import { DeleteDotSheet } from './DeleteDotSheet';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { DotFields } from './DotFields';
-import { OfflineBanner } from './OfflineBanner';
 
 interface Props {
   /** Undefined for a new dot. */
@@ -55,14 +55,9 @@ export function DotEditor({ dot, saveState: { status, error }, onSave }: Props) 
       title={dot ? 'Edit dot' : 'New dot'}
       footer={
         <>
-          <OfflineBanner title="You're offline. Reconnect to save." />
+          <OfflineBanner title="Reconnect to save" />
           {error && !isOffline && (
-            <Banner
-              tone="danger"
-              icon="alert-circle-outline"
-              title="Couldn't save"
-              message={getErrorMessage(error)}
-            />
+            <ErrorBanner title="Couldn't save" message={getErrorMessage(error)} />
           )}
           <Button
             label="Save"

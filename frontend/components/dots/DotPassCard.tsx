@@ -9,6 +9,7 @@ import { HighlightCard } from '../ui/HighlightCard';
 import { Mark } from '../ui/Mark';
 import { Text } from '../ui/Text';
 import { DotStatusPill } from './DotStatusPill';
+import { DotTitle } from './DotTitle';
 
 export function DotPassCard({ dot }: { dot: Dot }) {
   const isActive = dot.status === 'active';
@@ -20,16 +21,7 @@ export function DotPassCard({ dot }: { dot: Dot }) {
         <Mark size={46} isMuted={!isActive} />
         <DotStatusPill status={dot.status} />
       </View>
-      <View style={styles.texts}>
-        <Text role="heading" variant="title">
-          {dot.name}
-        </Text>
-        {dot.locationLabel ? (
-          <Text variant="secondary" color="textSecondary">
-            {dot.locationLabel}
-          </Text>
-        ) : null}
-      </View>
+      <DotTitle dot={dot} isHeading />
       {dot.ringUrl !== null && (
         <>
           <Divider />
@@ -60,6 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  texts: { gap: 2 },
   url: { maxWidth: '100%' },
 });

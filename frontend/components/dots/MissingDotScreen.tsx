@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import type { LoadStatus } from '../../hooks/loadStatus';
 import { radii } from '../../theme/tokens';
+import { LoadFailure } from '../status/LoadFailure';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 import { Skeleton, SkeletonGroup } from '../ui/Skeleton';
-import { LoadFailure } from './LoadFailure';
 
 interface Props {
   kind: 'stack' | 'modal';

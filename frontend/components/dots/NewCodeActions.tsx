@@ -6,10 +6,10 @@ import { useCreateDotToken } from '../../hooks/useDotMutations';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getFailureKind } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/errorMessage';
+import { ButtonPair } from '../ui/ButtonPair';
 import { playHaptic } from '../ui/haptics';
 import { Text } from '../ui/Text';
 import { showToast } from '../ui/toast';
-import { ButtonPair } from './ButtonPair';
 import { DeleteDotSheet } from './DeleteDotSheet';
 
 /** The choices for a dot that has an iCloud record but no token. */
@@ -36,14 +36,14 @@ export function NewCodeActions({ dot }: { dot: Dot }) {
         Its sticker and printed code no longer ring. Create a new code to use this door again.
       </Text>
       <ButtonPair
-        primary={{
+        first={{
           label: 'Create',
           icon: 'add',
           isLoading: createToken.isPending,
           isDisabled: isOffline,
           onPress: () => void createCode(),
         }}
-        secondary={{
+        second={{
           label: 'Delete',
           icon: 'trash-outline',
           isDisabled: isOffline || createToken.isPending,

@@ -37,7 +37,8 @@ export function RecentRings({ dot }: { dot: Dot }) {
   const setLogFilter = useLogFilterStore((state) => state.setDotId);
   const now = useNow();
   const events = eventsByDot.get(dot.id)?.slice(0, RECENT_RING_COUNT) ?? [];
-  const emptyRow = dot.lastRingAt ? EMPTY_ROWS.noRecentRings : EMPTY_ROWS.neverRung;
+  const isNewDot = dot.lastRingAt === null && dot.status !== 'needsCode';
+  const emptyRow = isNewDot ? EMPTY_ROWS.neverRung : EMPTY_ROWS.noRecentRings;
 
   function openLog() {
     setLogFilter(dot.id);

@@ -7,8 +7,8 @@ import { useEvent } from '../../hooks/useEvents';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { getErrorMessage } from '../../services/errorMessage';
-import { OfflineBanner } from '../dots/OfflineBanner';
-import { OfflineTag } from '../navigation/OfflineTag';
+import { OfflineBanner } from '../status/OfflineBanner';
+import { OfflineTag } from '../status/OfflineTag';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { playHaptic } from '../ui/haptics';
 import { IconButton } from '../ui/IconButton';
@@ -62,10 +62,10 @@ export function EventDetail({ eventId }: { eventId: string }) {
       }
       footer={<MarkReadButton event={event} />}
     >
+      <EventContent event={event} />
       <OfflineBanner
         title={canReply ? 'Reconnect to reply or delete' : 'Reconnect to delete this ring'}
       />
-      <EventContent event={event} />
       <ReplySection event={event} />
       <ConfirmSheet
         isOpen={eventToDelete !== undefined && !deleteEvent.isSuccess}

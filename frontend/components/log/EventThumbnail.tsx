@@ -14,7 +14,7 @@ export function EventThumbnail({ eventId }: { eventId: string }) {
 
   return (
     <View style={styles.frame}>
-      <Icon name="image-outline" size={18} color="textTertiary" />
+      <Icon name="image-outline" size={18} maxScale={1} color="textTertiary" />
       <Image
         accessibilityLabel="Photo thumbnail"
         accessibilityIgnoresInvertColors

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useDots } from '../../hooks/useDots';
 import { useLogFilterStore } from '../../stores/logFilter';
@@ -12,14 +13,18 @@ const SELECTED_CHIP_INSET = 72;
 export function FilterChips({ selectedDotId }: { selectedDotId: string | null }) {
   const { dots } = useDots();
   const setDotId = useLogFilterStore((state) => state.setDotId);
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByDot, setOffsetsByDot] = useState<Record<string, number>>({});
   const selectedOffset = selectedDotId === null ? 0 : (offsetsByDot[selectedDotId] ?? 0);
 
   // Dot detail can select a chip that is out of view.
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET),
+      animated: !isMotionReduced,
+    });
+  }, [selectedOffset, isMotionReduced]);
 
   return (
     <ScrollView

@@ -1,4 +1,6 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { UNKNOWN_DOT_NAME } from '../../domain/eventText';
@@ -7,7 +9,7 @@ import { useMarkAllRead } from '../../hooks/useEventMutations';
 import { useFilteredLog } from '../../hooks/useFilteredLog';
 import { useRefresh } from '../../hooks/useRefresh';
 import { spacing } from '../../theme/tokens';
-import { NotificationsBanner } from '../navigation/NotificationsBanner';
+import { NotificationsBanner } from '../status/NotificationsBanner';
 import { PullToRefresh } from '../ui/PullToRefresh';
 import { useTabBarClearance } from '../ui/useTabBarClearance';
 import { CardSegment } from './CardSegment';
@@ -25,6 +27,8 @@ export function LogList() {
   const markAllRead = useMarkAllRead();
   const pullToRefresh = useRefresh();
   const tabBarClearance = useTabBarClearance();
+  const listRef = useRef<FlashListRef<LogItem>>(null);
+  useScrollToTop(listRef);
 
   const markAllReadAction = {
     label: 'Mark all read',
@@ -48,6 +52,7 @@ export function LogList() {
 
   return (
     <FlashList
+      ref={listRef}
       aria-label="Rings"
       data={items}
       keyExtractor={(item) => item.key}

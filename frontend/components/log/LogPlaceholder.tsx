@@ -3,7 +3,7 @@ import { FREE_HISTORY_DAYS } from '@dingdot/contract/tiers';
 import { useEvents } from '../../hooks/useEvents';
 import { useFilteredLog } from '../../hooks/useFilteredLog';
 import { useLogFilterStore } from '../../stores/logFilter';
-import { LoadFailure } from '../dots/LoadFailure';
+import { LoadFailure } from '../status/LoadFailure';
 import { EmptyState } from '../ui/EmptyState';
 import { LogSkeleton } from './LogSkeleton';
 

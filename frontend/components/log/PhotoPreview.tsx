@@ -15,14 +15,14 @@ import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
 
 /** Leaves the replies in view on a small phone, and keeps them still when the photo arrives. */
-const WINDOW_HEIGHT_SHARE = 0.3;
+const WINDOW_HEIGHT_RATIO = 0.3;
 
 /** A landscape photo fills the frame. Any other is shown whole, over its blurred thumbnail. */
 export function PhotoPreview({ eventId, onPress }: { eventId: string; onPress: () => void }) {
   const photoSource = usePhotoSource(eventId, 'photo');
   const thumbnailSource = usePhotoSource(eventId, 'thumbnail');
   const isOffline = useIsOffline();
-  const minHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const minHeight = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const [isLandscape, setIsLandscape] = useState(true);
 

@@ -20,7 +20,7 @@ export function PurgeBanner() {
   return (
     <Banner
       icon="hourglass-outline"
-      title="Your Premium has ended"
+      title="Premium has ended"
       message={`Older rings will be deleted starting ${format(purgeStart, 'EEEE, MMMM d')}.`}
       action={{ label: 'Keep them with Premium', onPress: () => router.navigate('/paywall') }}
     />

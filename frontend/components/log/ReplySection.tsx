@@ -16,9 +16,9 @@ import { useNow } from '../../hooks/useNow';
 import { getFailureKind } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/errorMessage';
 import { spacing } from '../../theme/tokens';
-import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { playHaptic } from '../ui/haptics';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
@@ -48,26 +48,20 @@ export function ReplySection({ event }: { event: CachedEvent }) {
   // After a lost response, a sync can show that the reply did arrive.
   const failureBanner = sendReply.isError && sendReply.variables.reply !== event.reply && (
     <View style={styles.failure}>
-      <Banner
-        tone="danger"
-        icon="alert-circle-outline"
-        title="Reply not sent"
-        message={getErrorMessage(sendReply.error)}
-      />
+      <ErrorBanner title="Reply not sent" message={getErrorMessage(sendReply.error)} />
     </View>
   );
 
   if (!isOpen) {
     return (
       <Section title="Your reply">
-        {failureBanner}
         <ClosedReply reply={event.reply} />
+        {failureBanner}
       </Section>
     );
   }
   return (
     <Section title="Reply to your visitor" footnote={formatReplyHint(event, now)}>
-      {failureBanner}
       <View style={styles.chips}>
         {REPLIES.map((reply) => (
           <Chip
@@ -81,6 +75,7 @@ export function ReplySection({ event }: { event: CachedEvent }) {
           />
         ))}
       </View>
+      {failureBanner}
     </Section>
   );
 }
@@ -104,5 +99,5 @@ function ClosedReply({ reply }: { reply: Reply | null }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  failure: { marginBottom: spacing.xs },
+  failure: { marginTop: spacing.xs },
 });

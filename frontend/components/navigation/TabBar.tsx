@@ -1,12 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
 import { useEvents } from '../../hooks/useEvents';
-import { applyOpacity } from '../../theme/palettes';
-import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
+import { createThemedStyles } from '../../theme/ThemeProvider';
 import { radii, sizes, spacing } from '../../theme/tokens';
-import { useTabBarOffset } from '../ui/useTabBarClearance';
+import { ScrollFade } from '../ui/ScrollFade';
+import { useTabBarClearance, useTabBarOffset } from '../ui/useTabBarClearance';
 import { TabBarItem } from './TabBarItem';
 
 const TABS = [
@@ -21,9 +20,9 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const { colors } = useTheme();
   const styles = useStyles();
   const bottomOffset = useTabBarOffset();
+  const clearance = useTabBarClearance();
   const { unreadCount } = useEvents();
   const selectedRoute = state.routes[state.index];
 
@@ -37,11 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   // The role "tabbar" makes VoiceOver announce "tab, 1 of 3"; "tablist" has no effect on iOS.
   return (
     <>
-      <LinearGradient
-        colors={[applyOpacity(colors.background, 0), colors.background]}
-        locations={[0, 0.6]}
-        style={[styles.fade, { height: bottomOffset + sizes.tabBar }]}
-      />
+      <ScrollFade height={clearance} />
       <View accessibilityRole="tabbar" style={[styles.bar, { bottom: bottomOffset }]}>
         {TABS.map(({ routeName, ...tab }) => (
           <TabBarItem
@@ -58,8 +53,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Hides the content that would otherwise show in the gap below the bar.
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.gutter,

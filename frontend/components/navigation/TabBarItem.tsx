@@ -33,7 +33,7 @@ export function TabBarItem({ title, icon, selectedIcon, unreadCount, isSelected,
       onPress={onPress}
       style={styles.item}
     >
-      <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+      <Icon name={isSelected ? selectedIcon : icon} size={24} maxScale={1} color={color} />
       <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {title}
       </Text>

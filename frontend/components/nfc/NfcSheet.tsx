@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Dot } from '../../domain/dots';
-import { Banner } from '../ui/Banner';
+import { PausedBanner } from '../dots/PausedBanner';
 import { Sheet } from '../ui/Sheet';
 import { TagStepActions } from './TagStepActions';
 import { TagStepMessage } from './TagStepMessage';
@@ -12,12 +12,13 @@ interface Props {
   isOpen: boolean;
   /** Also called when the system's NFC sheet is cancelled or times out. */
   onClose: () => void;
+  onWritten: () => void;
 }
 
 /** Writes the dot's ring URL to a sticker, starting as soon as the sheet opens. */
-export function NfcSheet({ dot, isOpen, onClose }: Props) {
+export function NfcSheet({ dot, isOpen, onClose, onWritten }: Props) {
   const ringUrl = isOpen ? dot.ringUrl : null;
-  const { step, setStep } = useTagStep(ringUrl, onClose);
+  const { step, setStep } = useTagStep(ringUrl, { onCancel: onClose, onWritten });
 
   function showQr() {
     onClose();
@@ -27,9 +28,7 @@ export function NfcSheet({ dot, isOpen, onClose }: Props) {
   return (
     <Sheet isOpen={ringUrl !== null} onClose={onClose}>
       <TagStepMessage step={step} />
-      {step.name === 'written' && dot.status === 'paused' && (
-        <Banner icon="pause-circle-outline" title="Paused. It won't ring until you resume." />
-      )}
+      {step.name === 'written' && dot.status === 'paused' && <PausedBanner />}
       <TagStepActions step={step} onStepChange={setStep} onShowQr={showQr} onClose={onClose} />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { OfflineBanner } from '../dots/OfflineBanner';
+import { OfflineBanner } from '../status/OfflineBanner';
 import { Button, type ButtonProps } from '../ui/Button';
 import { playHaptic } from '../ui/haptics';
 import type { TagStep } from './tagStep';

@@ -7,11 +7,16 @@ import type { TagOperation, TagStep } from './tagStep';
 
 const INITIAL_STEP: TagStep = { name: 'scanning', operation: 'write' };
 
+interface TagCallbacks {
+  onCancel: () => void;
+  onWritten: () => void;
+}
+
 /**
  * Holds the sheet's step, and keeps an NFC session open for as long as that step is 'scanning'.
  * A different `ringUrl` restarts with a write; null cancels the session.
  */
-export function useTagStep(ringUrl: string | null, onCancel: () => void) {
+export function useTagStep(ringUrl: string | null, { onCancel, onWritten }: TagCallbacks) {
   const { tagWriter } = useServices();
   const [step, setStep] = useState(INITIAL_STEP);
   const [previousRingUrl, setPreviousRingUrl] = useState(ringUrl);
@@ -28,6 +33,7 @@ export function useTagStep(ringUrl: string | null, onCancel: () => void) {
     } else if (result === 'succeeded') {
       playHaptic('success');
       setStep({ name: operation === 'write' ? 'written' : 'locked' });
+      if (operation === 'write') onWritten();
     } else {
       playHaptic('error');
       setStep({ name: 'failed', operation, failure: result });

@@ -59,6 +59,7 @@ export function BlockedStep({ failure }: { failure: SessionFailure }) {
       message={message}
       footer={
         <>
+          <Button label="Try again" onPress={connectOwner} />
           {isFixedInSettings && (
             <Button
               variant="secondary"
@@ -66,7 +67,6 @@ export function BlockedStep({ failure }: { failure: SessionFailure }) {
               onPress={() => void systemSettings.openAppSettings()}
             />
           )}
-          <Button label="Try again" onPress={connectOwner} />
         </>
       }
     />

@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSessionActions } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import { IconTile } from '../ui/IconTile';
-import { Text } from '../ui/Text';
+import { FeatureList } from '../ui/FeatureList';
 import { OnboardingStep } from './OnboardingStep';
 
 const FEATURES = [
@@ -23,25 +22,11 @@ export function WelcomeStep() {
       accentTitle="No camera needed."
       footer={<Button label="Get started" onPress={connectOwner} />}
     >
-      <View style={styles.features}>
-        {FEATURES.map(({ icon, title, detail }) => (
-          <View key={title} accessible style={styles.feature}>
-            <IconTile icon={icon} />
-            <View style={styles.featureTexts}>
-              <Text variant="bodyStrong">{title}</Text>
-              <Text variant="secondary" color="textSecondary">
-                {detail}
-              </Text>
-            </View>
-          </View>
-        ))}
-      </View>
+      <FeatureList features={FEATURES} style={styles.features} />
     </OnboardingStep>
   );
 }
 
 const styles = StyleSheet.create({
-  features: { alignSelf: 'center', gap: spacing.lg, paddingTop: spacing.sm },
-  feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  featureTexts: { flexShrink: 1 },
+  features: { alignSelf: 'center', maxWidth: '100%', gap: spacing.lg, paddingTop: spacing.sm },
 });

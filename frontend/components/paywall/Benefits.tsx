@@ -1,9 +1,8 @@
 import { DOT_LIMITS } from '@dingdot/contract/tiers';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
-import { IconTile } from '../ui/IconTile';
-import { Text } from '../ui/Text';
+import { FeatureList } from '../ui/FeatureList';
 
 const BENEFITS = [
   { icon: 'apps-outline', title: `Up to ${DOT_LIMITS.premium} dots`, detail: 'One for every door' },
@@ -13,25 +12,9 @@ const BENEFITS = [
 ] as const;
 
 export function Benefits() {
-  return (
-    <View style={styles.list}>
-      {BENEFITS.map(({ icon, title, detail }) => (
-        <View key={title} accessible style={styles.benefit}>
-          <IconTile icon={icon} />
-          <View style={styles.texts}>
-            <Text variant="bodyStrong">{title}</Text>
-            <Text variant="footnote" color="textSecondary">
-              {detail}
-            </Text>
-          </View>
-        </View>
-      ))}
-    </View>
-  );
+  return <FeatureList features={BENEFITS} style={styles.list} />;
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  list: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 });

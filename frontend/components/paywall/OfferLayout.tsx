@@ -15,7 +15,7 @@ export function OfferLayout({ footer, children }: PropsWithChildren<{ footer?: R
   const hasMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
 
   return (
-    <Screen kind="modal" title={hasMark ? undefined : PAYWALL_TITLE} footer={footer}>
+    <Screen kind="modal" title={hasMark ? undefined : PAYWALL_TITLE} footer={footer} isFooterTall>
       {hasMark && (
         <View style={styles.heading}>
           <Mark size={64} />

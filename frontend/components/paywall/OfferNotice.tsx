@@ -3,7 +3,9 @@ import { DOT_LIMITS } from '@dingdot/contract/tiers';
 import type { useRestorePurchases } from '../../hooks/useBilling';
 import { useDots } from '../../hooks/useDots';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { OfflineBanner } from '../status/OfflineBanner';
 import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { RESTORE_MESSAGES } from './restoreMessages';
 
@@ -20,13 +22,11 @@ export function OfferNotice({ hasPurchaseFailed, restore }: Props) {
   useAnnouncement(hasNothingToRestore ? RESTORE_MESSAGES.nothingToRestore : undefined);
 
   if (isOffline) {
-    return (
-      <Banner tone="neutral" icon="cloud-offline-outline" title="Reconnect to buy or restore" />
-    );
+    return <OfflineBanner title="Reconnect to buy or restore" />;
   }
   if (hasPurchaseFailed || restore.isError) {
     const title = restore.isError ? RESTORE_MESSAGES.failed : "The purchase didn't go through";
-    return <Banner tone="danger" icon="alert-circle-outline" title={title} />;
+    return <ErrorBanner title={title} />;
   }
   if (hasNothingToRestore) {
     return <Banner icon="information-circle-outline" title={RESTORE_MESSAGES.nothingToRestore} />;

@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
 
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
+import { ButtonPair } from '../ui/ButtonPair';
 import { playHaptic } from '../ui/haptics';
 import { showToast } from '../ui/toast';
-import { useIsLargeText } from '../ui/useIsLargeText';
 import { renderDoorSign } from './doorSign';
 import { buildExportFileName } from './exportFileName';
 import { captureQrImage, QrImage } from './QrImage';
@@ -23,7 +22,6 @@ type ExportKind = keyof typeof FAILURE_MESSAGES;
 export function QrActions({ name, ringUrl }: { name: string; ringUrl: string }) {
   const { exportService } = useServices();
   const imageRef = useRef<Svg>(null);
-  const isLargeText = useIsLargeText();
 
   async function runExport(kind: ExportKind) {
     switch (kind) {
@@ -65,28 +63,15 @@ export function QrActions({ name, ringUrl }: { name: string; ringUrl: string }) 
     <>
       <QrImage ref={imageRef} name={name} ringUrl={ringUrl} />
       <Button label="Share or save" icon="share-outline" {...getButtonProps('image')} />
-      <View style={[styles.signActions, !isLargeText && styles.inlineSignActions]}>
-        <Button
-          label="Print door sign"
-          icon="print-outline"
-          variant="secondary"
-          style={styles.signButton}
-          {...getButtonProps('print')}
-        />
-        <Button
-          label="Share PDF"
-          icon="document-outline"
-          variant="secondary"
-          style={styles.signButton}
-          {...getButtonProps('pdf')}
-        />
-      </View>
+      <ButtonPair
+        first={{
+          label: 'Print door sign',
+          icon: 'print-outline',
+          variant: 'secondary',
+          ...getButtonProps('print'),
+        }}
+        second={{ label: 'Share PDF', icon: 'document-outline', ...getButtonProps('pdf') }}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  signActions: { gap: 10 },
-  inlineSignActions: { flexDirection: 'row' },
-  signButton: { flexGrow: 1, flexShrink: 1 },
-});

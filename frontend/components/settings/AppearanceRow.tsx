@@ -6,7 +6,7 @@ import { RadioRow } from '../ui/RadioRow';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
-import { SheetHeading } from './SheetHeading';
+import { SheetHeading } from '../ui/SheetHeading';
 
 const MODES: AppearanceMode[] = ['system', 'light', 'dark'];
 const OPTIONS = {

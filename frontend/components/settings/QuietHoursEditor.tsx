@@ -4,9 +4,10 @@ import { DEFAULT_QUIET_HOURS, type QuietHours } from '../../domain/quietHours';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSaveMuteSchedule } from '../../hooks/usePreferences';
 import { getErrorMessage } from '../../services/errorMessage';
-import { ButtonPair } from '../dots/ButtonPair';
-import { OfflineBanner } from '../dots/OfflineBanner';
+import { OfflineBanner } from '../status/OfflineBanner';
 import { Banner } from '../ui/Banner';
+import { ButtonPair } from '../ui/ButtonPair';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { playHaptic } from '../ui/haptics';
 import { RowGroup } from '../ui/RowGroup';
 import { Screen } from '../ui/Screen';
@@ -59,13 +60,13 @@ export function QuietHoursEditor({ savedHours }: { savedHours: QuietHours | null
         <Banner tone="danger" icon="time-outline" title="Choose different start and end times" />
       )}
       <ButtonPair
-        primary={{
+        first={{
           label: 'Save',
           isLoading: save.isPending,
           isDisabled: isOffline || hasEqualTimes,
           onPress: () => saveHours({ start: draft.start, end: draft.end }),
         }}
-        secondary={{ label: 'Cancel', isDisabled: save.isPending, onPress: discardDraft }}
+        second={{ label: 'Cancel', isDisabled: save.isPending, onPress: discardDraft }}
       />
     </>
   );
@@ -74,12 +75,7 @@ export function QuietHoursEditor({ savedHours }: { savedHours: QuietHours | null
     <Screen title="Quiet hours" footer={footer}>
       <OfflineBanner title="Reconnect to change quiet hours" />
       {save.isError && !isOffline && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          title="Couldn't save quiet hours"
-          message={getErrorMessage(save.error)}
-        />
+        <ErrorBanner title="Couldn't save quiet hours" message={getErrorMessage(save.error)} />
       )}
       <RowGroup>
         <SwitchRow

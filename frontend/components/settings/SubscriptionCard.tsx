@@ -77,14 +77,14 @@ function Summary({ title, detail, pill, isMuted }: SummaryProps) {
   return (
     <View style={styles.summary}>
       <Mark size={42} isMuted={isMuted} />
-      <View style={styles.texts}>
-        <View style={isLargeText ? styles.stackedHeading : styles.inlineHeading}>
+      <View style={[styles.body, isLargeText ? styles.stackedBody : styles.inlineBody]}>
+        <View style={styles.texts}>
           <Text variant="subheading">{title}</Text>
-          {pill && <StatusPill {...pill} />}
+          <Text variant="secondary" color="textSecondary">
+            {detail}
+          </Text>
         </View>
-        <Text variant="secondary" color="textSecondary">
-          {detail}
-        </Text>
+        {pill && <StatusPill {...pill} />}
       </View>
     </View>
   );
@@ -100,7 +100,8 @@ const styles = StyleSheet.create({
     minHeight: CARD_HEIGHT - 2,
     padding: spacing.lg,
   },
-  texts: { flex: 1, gap: 2 },
-  inlineHeading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  stackedHeading: { alignItems: 'flex-start', gap: spacing.xs },
+  body: { flex: 1, gap: spacing.sm },
+  inlineBody: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stackedBody: { alignItems: 'flex-start' },
+  texts: { flexShrink: 1, maxWidth: '100%', gap: 2 },
 });

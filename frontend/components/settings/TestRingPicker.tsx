@@ -5,13 +5,13 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { getFailureKind } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/errorMessage';
 import { radii, sizes } from '../../theme/tokens';
-import { OfflineBanner } from '../dots/OfflineBanner';
+import { OfflineBanner } from '../status/OfflineBanner';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { RadioRow } from '../ui/RadioRow';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
-import { SheetHeading } from './SheetHeading';
+import { SheetHeading } from '../ui/SheetHeading';
 import type { TestRingForm } from './useTestRingForm';
 
 export function TestRingPicker({ form, onCancel }: { form: TestRingForm; onCancel: () => void }) {

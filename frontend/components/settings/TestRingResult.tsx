@@ -29,7 +29,7 @@ export function TestRingResult({ isPhotoOmitted, onDone }: Props) {
         message={describeAlert(isPermitted, muteSchedule !== null)}
       />
       {isPhotoOmitted && <Banner icon="image-outline" title="The photo was left out" />}
-      <Button label="Done" variant="secondary" onPress={onDone} />
+      <Button label="Done" onPress={onDone} />
     </>
   );
 }

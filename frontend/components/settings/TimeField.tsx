@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatTimeOfDay } from '../../domain/quietHours';
 import { useServices } from '../../hooks/useServices';
 import { useTimePattern } from '../../hooks/useTimePattern';
-import { getToneColors } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import type { IconName } from '../ui/Icon';
@@ -26,7 +25,7 @@ export function TimeField(props: Props) {
   const { TimePicker } = useServices();
   const { scheme, colors } = useTheme();
   const timeText = formatTimeOfDay(value, useTimePattern());
-  const backgroundColor = isEditing ? getToneColors(colors, 'accent').tint : colors.control;
+  const backgroundColor = isEditing ? colors.tones.accent.tint : colors.control;
 
   return (
     <View>

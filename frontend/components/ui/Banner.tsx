@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getToneColors, getToneTextColor, type Tone } from '../../theme/palettes';
+import { applyOpacity, getToneTextColor, type Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -10,7 +10,7 @@ import { TextLink, type TextLinkProps } from './TextLink';
 import { useAnnouncement } from './useAnnouncement';
 import { useIsLargeText } from './useIsLargeText';
 
-interface Props {
+export interface BannerProps {
   tone?: Tone;
   icon: IconName;
   title: string;
@@ -19,17 +19,20 @@ interface Props {
   onDismiss?: () => void;
 }
 
-export function Banner({ tone = 'warning', icon, title, message, action, onDismiss }: Props) {
+export function Banner({ tone = 'warning', icon, title, message, action, onDismiss }: BannerProps) {
   const { colors } = useTheme();
+  const { hue, tint } = colors.tones[tone];
   // A gray tint would look like a secondary button.
-  const { tint, border } =
-    tone === 'neutral' ? { tint: colors.card, border: colors.border } : getToneColors(colors, tone);
+  const surfaceStyle =
+    tone === 'neutral'
+      ? { backgroundColor: colors.card, borderColor: colors.border }
+      : { backgroundColor: tint, borderColor: applyOpacity(hue, 0.36) };
   const isStacked = useIsLargeText() || Boolean(message);
   useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
 
   return (
-    <View style={[styles.banner, { backgroundColor: tint, borderColor: border }]}>
-      <Icon name={icon} color={getToneTextColor(tone)} />
+    <View style={[styles.banner, surfaceStyle]}>
+      <Icon name={icon} maxScale={MAX_FONT_SCALE} color={getToneTextColor(tone)} />
       <View style={[styles.body, isStacked ? styles.stackedBody : styles.inlineBody]}>
         <View accessible style={styles.texts}>
           <Text variant="secondaryStrong">{title}</Text>

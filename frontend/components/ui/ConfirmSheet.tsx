@@ -1,5 +1,5 @@
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
 import { playHaptic } from './haptics';
 import type { IconName } from './Icon';
 import { Sheet } from './Sheet';
@@ -14,7 +14,7 @@ interface Props {
   icon: IconName;
   confirmLabel: string;
   cancelLabel?: string;
-  tone?: 'danger' | 'warning' | 'accent';
+  tone?: 'danger' | 'warning';
   /** While true, the sheet cannot be dismissed. */
   isPending?: boolean;
   /** Why the last attempt failed. */
@@ -26,14 +26,14 @@ export function ConfirmSheet(props: Props) {
   const { cancelLabel = 'Cancel', tone = 'danger', isPending = false } = props;
 
   function confirmAction() {
-    if (tone !== 'accent') playHaptic('warning');
+    playHaptic('warning');
     onConfirm();
   }
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} isDismissible={!isPending}>
       <SheetMessage title={title} message={message} icon={icon} tone={tone} />
-      {error ? <Banner tone="danger" icon="alert-circle-outline" title={error} /> : null}
+      {error ? <ErrorBanner title={error} /> : null}
       <Button
         label={confirmLabel}
         variant={tone === 'danger' ? 'destructive' : 'primary'}

@@ -1,16 +1,13 @@
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme/palettes';
 import { spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from './Button';
+import { Headline, type HeadlineProps } from './Headline';
 import type { IconName } from './Icon';
 import { PulseRings } from './PulseRings';
-import { Text } from './Text';
 
-interface Props extends PropsWithChildren {
-  title: string;
-  message?: string;
+interface Props extends HeadlineProps {
   /** Replaces the mark. */
   icon?: IconName;
   tone?: Tone;
@@ -19,22 +16,12 @@ interface Props extends PropsWithChildren {
 }
 
 /** Fills a screen that has no content, or whose content failed to load. */
-export function EmptyState({ title, message, action, children, ...ringProps }: Props) {
+export function EmptyState({ title, message, action, ...ringProps }: Props) {
   return (
     <View style={styles.container}>
       <PulseRings {...ringProps} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading" isCentered>
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textSecondary" isCentered>
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <Headline title={title} message={message} />
       {action && <Button {...action} style={styles.action} />}
-      {children}
     </View>
   );
 }
@@ -48,6 +35,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.xxl,
   },
-  texts: { alignSelf: 'stretch', gap: spacing.sm },
   action: { minWidth: 230 },
 });

@@ -17,9 +17,15 @@ export function IconButton({ icon, label, onPress, isDisabled }: Props) {
   const styles = useStyles();
 
   return (
-    <PressableScale aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
+    <PressableScale
+      aria-label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
       <View style={[styles.circle, isDisabled && styles.disabled]}>
-        <Icon name={icon} size={22} />
+        <Icon name={icon} size={22} maxScale={1.25} />
       </View>
     </PressableScale>
   );

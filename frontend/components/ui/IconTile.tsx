@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getToneColors, getToneTextColor, type Tone } from '../../theme/palettes';
+import { getToneTextColor, type Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, sizes } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -9,8 +9,8 @@ export function IconTile({ icon, tone = 'accent' }: { icon: IconName; tone?: Ton
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.tile, { backgroundColor: getToneColors(colors, tone).tint }]}>
-      <Icon name={icon} color={getToneTextColor(tone)} />
+    <View style={[styles.tile, { backgroundColor: colors.tones[tone].tint }]}>
+      <Icon name={icon} maxScale={1.25} color={getToneTextColor(tone)} />
     </View>
   );
 }

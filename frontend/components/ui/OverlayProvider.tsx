@@ -1,9 +1,10 @@
 import { PortalProvider } from '@gorhom/portal';
 import type { PropsWithChildren } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { spacing } from '../../theme/tokens';
+import { motion, spacing } from '../../theme/tokens';
 import { ToastCard } from './ToastCard';
 import { WindowOverlay } from './WindowOverlay';
 
@@ -19,12 +20,17 @@ const TOAST_CONFIG: ToastConfig = {
 /** Hosts sheets and toasts. Their content sees only the contexts above this provider. */
 export function OverlayProvider({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : motion.sheetMs;
 
   return (
     <>
       <PortalProvider>{children}</PortalProvider>
       <WindowOverlay isModal={false}>
-        <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />
+        <Toast
+          config={TOAST_CONFIG}
+          animationConfig={{ type: 'timing', duration }}
+          topOffset={insets.top + spacing.sm}
+        />
       </WindowOverlay>
     </>
   );

@@ -25,16 +25,20 @@ interface Props {
 export function PulseRings({ size = 180, tone = 'accent', icon, isPulsing = false }: Props) {
   const { colors } = useTheme();
   const progress = usePulse(isPulsing);
-  const iconColor = getToneTextColor(tone);
-  const ringColor = tone === 'accent' ? colors.accentFill : colors[iconColor];
+  const { hue } = colors.tones[tone];
 
   return (
     <View aria-hidden style={[styles.container, { width: size, height: size }]}>
       {RINGS.map((ring) => (
-        <Ring key={ring.sizeRatio} ring={ring} size={size} color={ringColor} progress={progress} />
+        <Ring key={ring.sizeRatio} ring={ring} size={size} color={hue} progress={progress} />
       ))}
       {icon ? (
-        <Icon name={icon} size={Math.round(size * 0.28)} color={iconColor} />
+        <Icon
+          name={icon}
+          size={Math.round(size * 0.28)}
+          maxScale={1}
+          color={getToneTextColor(tone)}
+        />
       ) : (
         <Mark size={Math.round(size * 0.4)} isMuted={tone === 'neutral'} />
       )}

@@ -12,6 +12,7 @@ export function RadioRow({ isSelected, ...rowProps }: Props) {
       {...rowProps}
       role="radio"
       aria-checked={isSelected}
+      isAccessoryNarrow
       accessory={
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

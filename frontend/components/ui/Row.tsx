@@ -14,18 +14,21 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron of a pressable row. With large text, it moves below the subtitle. */
   accessory?: ReactNode;
+  /** True for an accessory that is narrow enough to stay beside large text. */
+  isAccessoryNarrow?: boolean;
   onPress?: () => void;
   isDisabled?: boolean;
   isLoading?: boolean;
 }
 
 export function Row(props: RowProps) {
-  const { title, subtitle, icon, tone, accessory, onPress, isDisabled, isLoading, ...aria } = props;
+  const { title, subtitle, icon, tone, accessory, isAccessoryNarrow, ...controlProps } = props;
+  const { onPress, isDisabled, isLoading, ...aria } = controlProps;
   const { colors } = useTheme();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText() && !isAccessoryNarrow;
   // The subtitle keeps its contrast, because it says why the row is disabled.
   const dimmedStyle = isDisabled && styles.disabled;
 
@@ -36,7 +39,7 @@ export function Row(props: RowProps) {
           <IconTile icon={icon} tone={tone} />
         </View>
       )}
-      <View style={isLargeText ? styles.stackedBody : styles.body}>
+      <View style={isStacked ? styles.stackedBody : styles.body}>
         <View style={styles.texts}>
           <Text
             variant="bodyStrong"

@@ -4,7 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
+import { leaveScreen } from './leaveScreen';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollFade } from './ScrollFade';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props extends PropsWithChildren {
   /** Selects the header: a Back button, a Close button or no header. */
@@ -13,13 +16,18 @@ interface Props extends PropsWithChildren {
   accessory?: ReactNode;
   /** Stays visible below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
+  /** With large text, a tall footer would fill the screen, so it scrolls with the content. */
+  isFooterTall?: boolean;
 }
 
-export function Screen({ kind = 'stack', title, accessory, footer, children }: Props) {
+export function Screen(props: Props) {
+  const { kind = 'stack', title, accessory, footer, isFooterTall = false, children } = props;
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const [screenHeight, setScreenHeight] = useState(windowHeight);
   const insets = useSafeAreaInsets();
+  const isFooterInline = useIsLargeText() && isFooterTall;
+  const isFooterPinned = Boolean(footer) && !isFooterInline;
 
   // Insets and keyboard frames refer to the window, and a page sheet starts below its top.
   const screenTop = windowHeight - screenHeight;
@@ -27,9 +35,11 @@ export function Screen({ kind = 'stack', title, accessory, footer, children }: P
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
   // The keyboard covers the home indicator, so it may also cover the padding that clears it.
   const keyboardOffset = screenTop - bottomPadding + spacing.md;
+  const contentBottomPadding = isFooterPinned ? spacing.md : bottomPadding;
 
   return (
     <View
+      onAccessibilityEscape={kind === 'plain' ? undefined : leaveScreen}
       onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
       style={[styles.screen, { paddingTop: topPadding }]}
     >
@@ -41,19 +51,22 @@ export function Screen({ kind = 'stack', title, accessory, footer, children }: P
         keyboardVerticalOffset={keyboardOffset}
         style={styles.body}
       >
-        <ScrollView
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: footer ? spacing.md : bottomPadding },
-          ]}
-        >
-          {children}
-        </ScrollView>
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
-        ) : null}
+        <View style={styles.body}>
+          <ScrollView
+            keyboardDismissMode="interactive"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: contentBottomPadding }]}
+          >
+            {children}
+            {isFooterInline && <View style={styles.footer}>{footer}</View>}
+          </ScrollView>
+          <ScrollFade height={contentBottomPadding} />
+        </View>
+        {isFooterPinned && (
+          <View style={[styles.footer, styles.pinnedFooter, { paddingBottom: bottomPadding }]}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -68,5 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
-  footer: { gap: 10, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  footer: { gap: 10, marginTop: 'auto', paddingTop: spacing.sm },
+  pinnedFooter: { paddingHorizontal: spacing.gutter },
 }));

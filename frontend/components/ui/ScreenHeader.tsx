@@ -6,6 +6,9 @@ import { IconButton } from './IconButton';
 import { leaveScreen } from './leaveScreen';
 import { Text } from './Text';
 
+/** The header does not scroll, so its title stays on one line. */
+const MAX_TITLE_SCALE = 1.5;
+
 interface Props {
   isModal: boolean;
   title?: string;
@@ -21,7 +24,13 @@ export function ScreenHeader({ isModal, title, accessory }: Props) {
         onPress={leaveScreen}
       />
       {title ? (
-        <Text role="heading" variant="bodyStrong" isCentered style={styles.title}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          isCentered
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}

@@ -23,12 +23,14 @@ export function SectionLabel({ title, action }: SectionLabelProps) {
 const styles = StyleSheet.create({
   container: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    columnGap: spacing.md,
     minHeight: 28,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   // The touch target overflows the label, so an action does not change the label's height.
   action: { marginVertical: -spacing.sm },
 });

@@ -2,14 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme/palettes';
 import { spacing } from '../../theme/tokens';
+import { Headline, type HeadlineProps } from './Headline';
 import type { IconName } from './Icon';
 import { PulseRings } from './PulseRings';
-import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
-interface Props {
-  title: string;
-  message?: string;
+interface Props extends HeadlineProps {
   icon?: IconName;
   tone?: Tone;
   isPulsing?: boolean;
@@ -17,24 +16,18 @@ interface Props {
 }
 
 export function SheetMessage({ title, message, ringSize = 120, ...ringProps }: Props) {
+  // With large text, the rings would push the sheet's buttons out of view.
+  const hasRings = !useIsLargeText();
   useAnnouncement(title);
 
   return (
     <View style={styles.container}>
-      <PulseRings size={ringSize} {...ringProps} />
-      <Text role="heading" variant="heading" isCentered style={styles.title}>
-        {title}
-      </Text>
-      {message ? (
-        <Text color="textSecondary" isCentered>
-          {message}
-        </Text>
-      ) : null}
+      {hasRings && <PulseRings size={ringSize} {...ringProps} />}
+      <Headline title={title} message={message} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: 14 },
-  title: { marginTop: spacing.sm },
+  container: { gap: spacing.lg, paddingHorizontal: spacing.md, paddingBottom: 14 },
 });

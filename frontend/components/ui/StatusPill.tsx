@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getToneColors, getToneTextColor, type Tone } from '../../theme/palettes';
+import { getToneTextColor, type Tone } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radii, spacing } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -18,7 +18,7 @@ export function StatusPill({ tone, icon, label }: StatusPillProps) {
   const textColor = getToneTextColor(tone);
 
   return (
-    <View style={[styles.pill, { backgroundColor: getToneColors(colors, tone).tint }]}>
+    <View style={[styles.pill, { backgroundColor: colors.tones[tone].tint }]}>
       <Icon name={icon} size={14} color={textColor} />
       <Text variant="caption" color={textColor} style={styles.label}>
         {label}

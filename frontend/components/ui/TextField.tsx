@@ -6,6 +6,9 @@ import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme/t
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
+/** The counter shares the input's line, and a larger one would hide the typed text. */
+const MAX_COUNTER_SCALE = 1.25;
+
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
   label: string;
@@ -30,6 +33,7 @@ export function TextField({ label, hint, error, counter, ...inputProps }: Props)
       <View style={[styles.box, isFocused && styles.focused, error ? styles.invalid : null]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={message}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.accent}
@@ -42,6 +46,7 @@ export function TextField({ label, hint, error, counter, ...inputProps }: Props)
           <Text
             aria-label={`${counter.count} of ${counter.max} characters`}
             variant="footnote"
+            maxFontSizeMultiplier={MAX_COUNTER_SCALE}
             color={counter.count > counter.max ? 'danger' : 'textTertiary'}
             style={styles.counter}
           >

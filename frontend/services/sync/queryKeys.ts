@@ -2,6 +2,7 @@
 export const OWNER_QUERY_KEY = ['owner'] as const;
 export const DOTS_QUERY_KEY = [...OWNER_QUERY_KEY, 'dots'] as const;
 export const UNSYNCED_DOTS_QUERY_KEY = [...OWNER_QUERY_KEY, 'unsyncedDotIds'] as const;
+export const ROTATED_DOTS_QUERY_KEY = [...OWNER_QUERY_KEY, 'rotatedDotIds'] as const;
 export const EVENTS_QUERY_KEY = [...OWNER_QUERY_KEY, 'events'] as const;
 export const PREFERENCES_QUERY_KEY = [...OWNER_QUERY_KEY, 'preferences'] as const;
 export const SUBSCRIPTION_QUERY_KEY = [...OWNER_QUERY_KEY, 'subscription'] as const;

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@dingdot/contract/time';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fetchRingPage, INACTIVE_PAGE, sendOwnerRequest } from '../support/backendRequests';
 import { pressButton } from '../support/userActions';
@@ -112,4 +112,12 @@ test('a dot that another device deletes is shown as deleted', async () => {
   await app.foreground();
 
   expect(await screen.findByText('This dot was deleted')).toBeOnTheScreen();
+});
+
+test("VoiceOver's escape gesture returns to Dots", async () => {
+  await launchDotScreen({ dots: [{ name: 'Front' }] });
+
+  fireEvent(await screen.findByText('Token v1'), 'accessibilityEscape');
+
+  expect(await screen.findByRole('heading', { name: 'Dots' })).toBeOnTheScreen();
 });

@@ -89,7 +89,7 @@ describe('saving', () => {
 
     await app.goOffline();
 
-    expect(screen.getByText("You're offline. Reconnect to save.")).toBeOnTheScreen();
+    expect(screen.getByText('Reconnect to save')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Delete dot' })).toBeDisabled();
   });

@@ -6,6 +6,7 @@ import { pressButton } from '../support/userActions';
 import { launchDotScreen } from './launchDotScreen';
 
 const WARNING = 'Existing stickers and printed codes will stop working';
+const REMINDER = /^Replace the sticker and any printed code/;
 
 async function openConfirmation() {
   const app = await launchDotScreen({ tier: 'premium', dots: [{ name: 'Front' }] });
@@ -60,7 +61,39 @@ test('after a rotation, the detail screen has the new version and a reminder', a
   await confirmRotation();
 
   expect(await screen.findByText('Token v2')).toBeOnTheScreen();
-  expect(screen.getByText(/^Replace the sticker and any printed code/)).toBeOnTheScreen();
+  expect(screen.getByText(REMINDER)).toBeOnTheScreen();
+});
+
+test('the reminder is still there after a restart', async () => {
+  const app = await openConfirmation();
+  await confirmRotation();
+
+  await app.launch({ location: `/dots/${app.tokens[0].dotId}` });
+
+  expect(await screen.findByText(REMINDER)).toBeOnTheScreen();
+});
+
+test('a dismissed reminder stays away after a restart', async () => {
+  const app = await openConfirmation();
+  await confirmRotation();
+  await pressButton('Dismiss');
+
+  await app.launch({ location: `/dots/${app.tokens[0].dotId}` });
+
+  await screen.findByText('Token v2');
+  expect(screen.queryAllByText(REMINDER)).toHaveLength(0);
+});
+
+test('after the sticker is rewritten, the reminder names only the printed code', async () => {
+  const { services } = await openConfirmation();
+  await confirmRotation();
+  await screen.findByText('Hold phone near the sticker');
+
+  services.tagWriter.presentTag();
+  await pressButton('Done');
+
+  expect(screen.getByText(/^If you printed the old code/)).toBeOnTheScreen();
+  expect(screen.queryAllByText(REMINDER)).toHaveLength(0);
 });
 
 test('Cancel keeps the token', async () => {

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@dingdot/contract/time';
 import { screen } from '@testing-library/react-native';
 
-import { sendOwnerRequest } from '../support/backendRequests';
+import { listStoredEvents, sendOwnerRequest } from '../support/backendRequests';
 import { launchOwnerApp, setUpOwner } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { getRowLabels, launchEventDetail, listStoredEvents } from './logSupport';
+import { getRowLabels, launchEventDetail } from './logSupport';
 
 const UNAVAILABLE_TITLE = 'This ring is no longer available';
 const PARCEL_DOT = { name: 'Front', events: [{ note: 'Parcel' }] };

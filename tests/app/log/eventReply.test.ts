@@ -2,8 +2,9 @@ import { REPLY_WINDOW_MS } from '@dingdot/contract/replies';
 import { HOUR_MS, MINUTE_MS } from '@dingdot/contract/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { listStoredEvents } from '../support/backendRequests';
 import { pressButton } from '../support/userActions';
-import { launchEventDetail, listStoredEvents } from './logSupport';
+import { launchEventDetail } from './logSupport';
 
 describe('an open reply', () => {
   it('says how many minutes are left', async () => {

@@ -2,11 +2,11 @@ import { HOUR_MS } from '@dingdot/contract/time';
 import { getDotKey } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { sendOwnerRequest } from '../support/backendRequests';
+import { listStoredEvents, sendOwnerRequest } from '../support/backendRequests';
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { getRowLabels, listStoredEvents } from './logSupport';
+import { getRowLabels } from './logSupport';
 
 const DOTS = [
   { name: 'Front', events: [{ note: 'Parcel' }] },

@@ -1,16 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { sendOwnerRequest } from '../support/backendRequests';
 import { setUpOwner } from '../support/testApp';
 
 /** Returns the VoiceOver label of each mounted row, in tree order. Only rows have a time in it. */
 export function getRowLabels(): string[] {
   const rows = screen.queryAllByRole('button', { name: /^[^:]+, \d\d?:\d\d\b/ });
   return rows.map((row) => row.props.accessibilityLabel);
-}
-
-export async function listStoredEvents(app) {
-  return (await sendOwnerRequest(app, 'GET', '/events')).events;
 }
 
 /** Launches the app at the detail of a Premium owner's only ring. */

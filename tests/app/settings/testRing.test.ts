@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@dingdot/contract/time';
 import { act, screen } from '@testing-library/react-native';
 
-import { listStoredEvents } from '../log/logSupport';
+import { listStoredEvents } from '../support/backendRequests';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
 

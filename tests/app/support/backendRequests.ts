@@ -22,3 +22,7 @@ export async function sendOwnerRequest(
   const headers = { Authorization: `Bearer ${ownerToken}` };
   return (await axios({ method, url: backend.url + path, headers, data })).data;
 }
+
+export async function listStoredEvents(app) {
+  return (await sendOwnerRequest(app, 'GET', '/events')).events;
+}

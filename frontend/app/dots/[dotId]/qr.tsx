@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { MissingDotScreen } from '../../../components/dots/MissingDotScreen';
+import { PausedBanner } from '../../../components/dots/PausedBanner';
 import { QrActions } from '../../../components/qr/QrActions';
 import { QrCard } from '../../../components/qr/QrCard';
-import { Banner } from '../../../components/ui/Banner';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
@@ -33,11 +33,14 @@ export default function QrScreen() {
 
   const isPaused = dot.status === 'paused';
   return (
-    <Screen kind="modal" title="QR code" footer={<QrActions name={name} ringUrl={ringUrl} />}>
+    <Screen
+      kind="modal"
+      title="QR code"
+      footer={<QrActions name={name} ringUrl={ringUrl} />}
+      isFooterTall
+    >
       <View style={styles.content}>
-        {isPaused && (
-          <Banner icon="pause-circle-outline" title="Paused. It won't ring until you resume." />
-        )}
+        {isPaused && <PausedBanner />}
         <QrCard name={name} ringUrl={ringUrl} />
         {!isPaused && (
           <Text variant="secondary" color="textSecondary" isCentered style={styles.hint}>
