@@ -6,7 +6,7 @@ import {
 import { expect, test, vi } from 'vitest';
 
 import { createPersistOptions } from './persistence';
-import { EVENTS_QUERY_KEY, NOW_QUERY_KEY } from './queryKeys';
+import { DOTS_QUERY_KEY, EVENTS_QUERY_KEY, NOW_QUERY_KEY } from './queryKeys';
 
 function setUpPersistence() {
   const items = new Map();
@@ -20,6 +20,7 @@ function setUpPersistence() {
 
   return {
     cacheStore,
+    options,
     queryClient,
     saveCache: () => persistQueryClientSave({ ...options, queryClient }),
     async restoreData(queryKey) {
@@ -39,6 +40,45 @@ test('a fetch that returns the same data is not saved again', async () => {
   await saveCache();
 
   expect(cacheStore.setItem).toHaveBeenCalledTimes(1);
+});
+
+test('a change to the dots does not save the events again', async () => {
+  const { cacheStore, queryClient, saveCache } = setUpPersistence();
+  queryClient.setQueryData(EVENTS_QUERY_KEY, ['ring']);
+  await saveCache();
+  cacheStore.setItem.mockClear();
+
+  queryClient.setQueryData(DOTS_QUERY_KEY, ['Front']);
+  await saveCache();
+
+  expect(cacheStore.setItem.mock.calls).toEqual([
+    [expect.any(String), expect.not.stringContaining('ring')],
+  ]);
+});
+
+test('a restored cache is not saved again', async () => {
+  const { cacheStore, queryClient, saveCache } = setUpPersistence();
+  queryClient.setQueryData(EVENTS_QUERY_KEY, ['ring']);
+  await saveCache();
+  const nextLaunch = { ...createPersistOptions(cacheStore), queryClient: new QueryClient() };
+  await persistQueryClientRestore(nextLaunch);
+
+  await persistQueryClientSave(nextLaunch);
+
+  expect(cacheStore.setItem).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['dots', DOTS_QUERY_KEY],
+  ['events', EVENTS_QUERY_KEY],
+])('removing the cache removes the %s', async (_name, queryKey) => {
+  const { options, queryClient, saveCache, restoreData } = setUpPersistence();
+  queryClient.setQueryData(queryKey, ['saved']);
+  await saveCache();
+
+  await options.persister.removeClient();
+
+  expect(await restoreData(queryKey)).toBeUndefined();
 });
 
 test('data is saved although its last fetch failed', async () => {
