@@ -1,5 +1,5 @@
 import { REPLY_TEXTS } from '@dingdot/contract/replies';
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO9075 } from 'date-fns/formatISO9075';
 import Papa from 'papaparse';
 
 import type { CachedEvent } from './events';
@@ -22,7 +22,7 @@ function escapeFormulas(text: string): string {
 /** Times are in the device's time zone, in the format that spreadsheets parse in every locale. */
 export function buildLogCsv(events: CachedEvent[], dotNames: Map<string, string>): string {
   const rows = events.map((event) => [
-    lightFormat(event.createdAt, 'yyyy-MM-dd HH:mm:ss'),
+    formatISO9075(event.createdAt),
     escapeFormulas(dotNames.get(event.dotId) ?? UNKNOWN_DOT_NAME),
     event.hasPhoto ? 'Yes' : 'No',
     event.read ? 'Yes' : 'No',
