@@ -50,7 +50,7 @@ export async function arrangeOwner(
   await deviceRecords.identity.write({
     accountId: cloudAccount.getId(),
     ownerToken,
-    isErased: false,
+    isErasurePending: false,
   });
   await deviceRecords.onboarding.write({ isComplete: true });
   services.notificationService.setPermission('granted');

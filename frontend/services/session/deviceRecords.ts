@@ -7,8 +7,8 @@ const identitySchema = object({
   /** The iCloud account that `ownerToken` belongs to. */
   accountId: string().required(),
   ownerToken: string().required(),
-  /** True once this device has erased the owner from the backend, until it has erased the rest. */
-  isErased: boolean().required(),
+  /** Set before the request that erases the owner, because its response can be lost. */
+  isErasurePending: boolean().required(),
 });
 
 export type Identity = InferType<typeof identitySchema>;

@@ -50,6 +50,18 @@ export function createSession(options: SessionOptions) {
     await deviceRecords.identity.remove();
   }
 
+  /** Completes an interrupted erasure if it reached the backend, and otherwise cancels it. */
+  async function settlePendingErasure(identity: Identity) {
+    const ownerApi = getOwnerApi(identity.ownerToken);
+    const isOwnerKnown = (await ignoreFailure('unauthorized', ownerApi.listTokens())) !== null;
+    if (isOwnerKnown) {
+      await deviceRecords.identity.write({ ...identity, isErasurePending: false });
+    } else {
+      await deleteAllRecords(cloudStore);
+      await forgetErasedOwner();
+    }
+  }
+
   async function leaveAccount({ ownerToken }: Identity) {
     await closeOwner('connecting');
     const device = await deviceRecords.device.read();
@@ -63,7 +75,7 @@ export function createSession(options: SessionOptions) {
   async function adoptIdentity(accountId: string, ownerToken: string) {
     // Clearing twice also drops what the previous owner loaded during the keychain write.
     await clearOwnerCache();
-    await deviceRecords.identity.write({ accountId, ownerToken, isErased: false });
+    await deviceRecords.identity.write({ accountId, ownerToken, isErasurePending: false });
     if (getStatus() === 'ready') {
       setState({ status: 'ready', ownerToken });
       await clearOwnerCache();
@@ -84,9 +96,8 @@ export function createSession(options: SessionOptions) {
       await leaveAccount(identity);
       return resolveOwner();
     }
-    if (identity?.isErased) {
-      await deleteAllRecords(cloudStore);
-      await forgetErasedOwner();
+    if (identity?.isErasurePending) {
+      await settlePendingErasure(identity);
       return resolveOwner();
     }
 
@@ -159,8 +170,8 @@ export function createSession(options: SessionOptions) {
     const identity = await deviceRecords.identity.read();
     if (identity?.accountId !== accountId) throw new ApiError('unauthorized');
 
+    await deviceRecords.identity.write({ ...identity, isErasurePending: true });
     await ignoreFailure('unauthorized', getOwnerApi(identity.ownerToken).deleteOwner());
-    await deviceRecords.identity.write({ ...identity, isErased: true });
     await deleteAllRecords(cloudStore);
     await forgetErasedOwner();
   }

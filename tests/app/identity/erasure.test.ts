@@ -97,6 +97,29 @@ test('a backend failure stops the erasure before iCloud', async () => {
   });
 });
 
+test('an erasure whose response is lost completes at the next sync', async () => {
+  const phone = await launchPhone();
+  await phone.backend.addFault({ mode: 'responseLost', method: 'DELETE' });
+  await eraseData();
+
+  await phone.foreground();
+
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  expect(getCloudRecords(phone)).toEqual([]);
+});
+
+test('an erasure that the backend refused erases nothing after a restart', async () => {
+  const phone = await launchPhone();
+  await phone.backend.addFault({ mode: 'failing', method: 'DELETE', error: 'internal_error' });
+  await eraseData();
+  await phone.backend.clearFaults();
+
+  await phone.launch();
+
+  expect(readCloud(phone).dots).toMatchObject([{ name: 'Front' }]);
+  expect(await fetchRingPage(phone.tokens[0].ringUrl)).toMatchObject({ status: 200 });
+});
+
 test('a retry after an iCloud failure completes the erasure', async () => {
   const phone = await launchPhone();
   phone.services.cloudStore.faults.fail('deleteRecord');
