@@ -10,11 +10,11 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { getErrorMessage } from '../../services/errorMessage';
 import { OfflineBanner } from '../status/OfflineBanner';
 import { Button } from '../ui/Button';
+import { DiscardChangesSheet } from '../ui/DiscardChangesSheet';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { playHaptic } from '../ui/haptics';
 import { Screen } from '../ui/Screen';
 import { DeleteDotSheet } from './DeleteDotSheet';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { DotFields } from './DotFields';
 
 interface Props {

@@ -7,6 +7,7 @@ import { getErrorMessage } from '../../services/errorMessage';
 import { OfflineBanner } from '../status/OfflineBanner';
 import { Banner } from '../ui/Banner';
 import { ButtonPair } from '../ui/ButtonPair';
+import { DiscardChangesSheet } from '../ui/DiscardChangesSheet';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { playHaptic } from '../ui/haptics';
 import { RowGroup } from '../ui/RowGroup';
@@ -33,6 +34,8 @@ export function QuietHoursEditor({ savedHours }: { savedHours: QuietHours | null
   const [draft, setDraft] = useState<Draft | null>(null);
   const hours = draft ?? (save.isPending ? save.variables : savedHours);
   const hasEqualTimes = draft !== null && draft.start === draft.end;
+  const hasChanges =
+    draft !== null && FIELDS.some(({ field }) => draft[field] !== savedHours?.[field]);
 
   function saveHours(newHours: QuietHours | null) {
     save.mutate(newHours, {
@@ -106,6 +109,7 @@ export function QuietHoursEditor({ savedHours }: { savedHours: QuietHours | null
         </Section>
       )}
       {!draft && <QuietHoursEffects />}
+      <DiscardChangesSheet hasChanges={hasChanges} />
     </Screen>
   );
 }

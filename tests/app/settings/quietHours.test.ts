@@ -98,6 +98,24 @@ test('Cancel restores the saved times', async () => {
   expect(screen.getByRole('button', { name: 'Starts 10:00 PM' })).toBeOnTheScreen();
 });
 
+test('leaving with an unsaved time asks before it discards the change', async () => {
+  await turnOnQuietHours();
+  await pickTime('Starts', 20, 30);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('leaving with an open picker and unchanged times does not ask', async () => {
+  await turnOnQuietHours();
+  await pressButton(/^Starts/);
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('10:00 PM to 7:00 AM')).toBeOnTheScreen();
+});
+
 test('a failed save says so and keeps the chosen time', async () => {
   const { backend } = await turnOnQuietHours();
   await backend.addFault({ mode: 'failing', path: '/preferences', error: 'internal_error' });

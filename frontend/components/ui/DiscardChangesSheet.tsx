@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** While `hasChanges` is true, asks before the screen closes, by a button or by a swipe. */
 export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
