@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { groupEventsByDay } from './dayGroups';
 import type { CachedEvent } from './events';
@@ -31,11 +31,11 @@ afterEach(() => {
 });
 
 describe('groupEventsByDay', () => {
-  it('returns no group for no events', () => {
+  test('returns no group for no events', () => {
     expect(summarizeGroups([], '2026-06-10T12:00-04:00')).toEqual([]);
   });
 
-  it('splits at local midnight', () => {
+  test('splits at local midnight', () => {
     const times = ['2026-06-10T00:00:00.000-04:00', '2026-06-09T23:59:59.999-04:00'];
 
     expect(summarizeGroups(times, '2026-06-10T12:00-04:00')).toEqual([
@@ -44,13 +44,13 @@ describe('groupEventsByDay', () => {
     ]);
   });
 
-  it('does not split at midnight UTC', () => {
+  test('does not split at midnight UTC', () => {
     const times = ['2026-06-10T00:30Z', '2026-06-09T23:30Z'];
 
     expect(summarizeGroups(times, '2026-06-10T01:00Z')).toEqual([['Today', 2]]);
   });
 
-  it('keeps the 23-hour day of the spring change apart from the day before', () => {
+  test('keeps the 23-hour day of the spring change apart from the day before', () => {
     const times = [
       '2026-03-09T00:10-04:00',
       '2026-03-08T23:50-04:00',
@@ -65,7 +65,7 @@ describe('groupEventsByDay', () => {
     ]);
   });
 
-  it('keeps the 25-hour day of the autumn change in one group', () => {
+  test('keeps the 25-hour day of the autumn change in one group', () => {
     const times = [
       '2026-11-01T23:50-05:00',
       '2026-11-01T01:30-05:00',
@@ -80,7 +80,7 @@ describe('groupEventsByDay', () => {
     ]);
   });
 
-  it('groups a day whose midnight the change skips', () => {
+  test('groups a day whose midnight the change skips', () => {
     vi.stubEnv('TZ', 'America/Santiago');
     const times = ['2026-09-06T12:00-03:00', '2026-09-06T01:00-03:00', '2026-09-05T23:59-04:00'];
 
@@ -90,7 +90,7 @@ describe('groupEventsByDay', () => {
     ]);
   });
 
-  it('names the year of a day in another year', () => {
+  test('names the year of a day in another year', () => {
     expect(summarizeGroups(['2025-12-24T12:00-05:00'], '2026-01-05T12:00-05:00')).toEqual([
       ['December 24, 2025', 1],
     ]);

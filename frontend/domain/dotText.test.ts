@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { formatLastRing, joinNames, maskRingUrl } from './dotText';
 
 describe('formatLastRing', () => {
   const now = new Date('2027-03-10T12:00:00');
 
-  it.each([
+  test.each([
     [null, 'No rings yet'],
     ['2027-03-10T12:02:00', 'Last ring just now'],
     ['2027-03-10T11:59:01', 'Last ring just now'],
@@ -20,13 +20,13 @@ describe('formatLastRing', () => {
     expect(formatLastRing(lastRingAt, now, 'h:mm a')).toBe(expected);
   });
 
-  it('uses the 24-hour pattern when given one', () => {
+  test('uses the 24-hour pattern when given one', () => {
     expect(formatLastRing('2027-03-09T16:05:00', now, 'HH:mm')).toBe('Last ring yesterday, 16:05');
   });
 });
 
 describe('maskRingUrl', () => {
-  it('keeps the host and four characters at each end of the token', () => {
+  test('keeps the host and four characters at each end of the token', () => {
     const ringUrl = 'https://ring.example.com/r/k3Fq9ZpT2vXw8LmNa1Bc4DeR7yHs0JuQ';
 
     expect(maskRingUrl(ringUrl)).toBe('ring.example.com/r/k3Fq••••0JuQ');
@@ -34,7 +34,7 @@ describe('maskRingUrl', () => {
 });
 
 describe('joinNames', () => {
-  it.each([
+  test.each([
     [['Shop'], 'Shop'],
     [['Shop', 'Gate'], 'Shop and Gate'],
     [['Shop', 'Gate', 'Yard'], 'Shop, Gate and Yard'],

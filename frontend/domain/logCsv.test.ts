@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import type { CachedEvent } from './events';
 import { buildLogCsv } from './logCsv';
@@ -27,7 +27,7 @@ afterEach(() => {
 });
 
 describe('buildLogCsv', () => {
-  it('writes each field of a ring in its column', () => {
+  test('writes each field of a ring in its column', () => {
     const csv = buildCsv({ note: 'Parcel', hasPhoto: true, reply: 'one_minute' });
 
     expect(parseFirstRow(csv)).toMatchObject({
@@ -39,41 +39,41 @@ describe('buildLogCsv', () => {
     });
   });
 
-  it('writes the local time without an offset, which Excel would read as text', () => {
+  test('writes the local time without an offset, which Excel would read as text', () => {
     vi.stubEnv('TZ', 'America/New_York');
 
     expect(parseFirstRow(buildCsv({}))?.Time).toBe('2026-06-09 21:05:09');
   });
 
-  it('starts with the UTF-8 byte order mark', () => {
+  test('starts with the UTF-8 byte order mark', () => {
     const bytes = new TextEncoder().encode(buildCsv({}));
 
     expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   });
 
-  it.each(['Café, "très" tôt; à 9 h', '荷物です 📦', 'Flat 2-B, 1+1=2, me@example.com'])(
+  test.each(['Café, "très" tôt; à 9 h', '荷物です 📦', 'Flat 2-B, 1+1=2, me@example.com'])(
     'keeps the note %j unchanged',
     (note) => {
       expect(parseFirstRow(buildCsv({ note }))?.Note).toBe(note);
     },
   );
 
-  it.each(['=1+1', '+1 555 0100', '-2+3', '@SUM(A1)', '＝1+1'])(
+  test.each(['=1+1', '+1 555 0100', '-2+3', '@SUM(A1)', '＝1+1'])(
     'marks the note %j as text',
     (note) => {
       expect(parseFirstRow(buildCsv({ note }))?.Note).toBe(`'${note}`);
     },
   );
 
-  it('marks a formula after a semicolon as text', () => {
+  test('marks a formula after a semicolon as text', () => {
     expect(parseFirstRow(buildCsv({ note: 'Hi;=1+1' }))?.Note).toBe("Hi;'=1+1");
   });
 
-  it('marks a dot name that starts like a formula as text', () => {
+  test('marks a dot name that starts like a formula as text', () => {
     expect(parseFirstRow(buildCsv({}, '-1 floor'))?.Dot).toBe("'-1 floor");
   });
 
-  it('writes only the header for no events', () => {
+  test('writes only the header for no events', () => {
     expect(buildLogCsv([], new Map())).toBe('\uFEFFTime,Dot,Photo,Read,Reply,Note');
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { brand } from './brand';
 import { getToneTextColor, palettes } from './palettes';
@@ -37,26 +37,26 @@ function getContrast(textColor: string, fill: string, surface = fill) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-it('measures 21:1 for black on white', () => {
+test('measures 21:1 for black on white', () => {
   expect(getContrast(brand.black, brand.white)).toBeCloseTo(21);
 });
 
 describe.each(Object.entries(palettes))('the %s palette reaches 4.5:1', (_scheme, colors) => {
   describe.each([...SURFACES, 'highlight'] as const)('on the %s', (surface) => {
-    it.each(TEXT_COLORS)('for %s', (textColor) => {
+    test.each(TEXT_COLORS)('for %s', (textColor) => {
       expect(getContrast(colors[textColor], colors[surface])).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
   });
 
   describe.each(SURFACES)('over the %s', (surface) => {
-    it.each(TONES)('for the %s tone on its own tint', (tone) => {
+    test.each(TONES)('for the %s tone on its own tint', (tone) => {
       const foreground = colors[getToneTextColor(tone)];
       const { tint } = colors.tones[tone];
 
       expect(getContrast(foreground, tint, colors[surface])).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
 
-    it.each(TONES)("for a banner's texts on the %s tint", (tone) => {
+    test.each(TONES)("for a banner's texts on the %s tint", (tone) => {
       const { tint } = colors.tones[tone];
 
       const contrasts = [colors.text, colors.textSecondary, colors.accent].map((textColor) =>
@@ -66,14 +66,14 @@ describe.each(Object.entries(palettes))('the %s palette reaches 4.5:1', (_scheme
       expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
 
-    it('for text on a control', () => {
+    test('for text on a control', () => {
       const contrast = getContrast(colors.text, colors.control, colors[surface]);
 
       expect(contrast).toBeGreaterThanOrEqual(MIN_CONTRAST);
     });
   });
 
-  it.each([colors.accentFill, colors.alertFill, colors.dangerFill, ...brand.buttonGradient])(
+  test.each([colors.accentFill, colors.alertFill, colors.dangerFill, ...brand.buttonGradient])(
     'for text on the fill %s',
     (fill) => {
       expect(getContrast(colors.onFill, fill)).toBeGreaterThanOrEqual(MIN_CONTRAST);

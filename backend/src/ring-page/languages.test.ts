@@ -1,9 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { chooseTranslation, TRANSLATIONS } from './languages';
 
 describe('chooseTranslation', () => {
-  it.each([
+  test.each([
     ['a missing header', undefined, 'en'],
     ['a wildcard', '*', 'en'],
     ['only unsupported languages', 'nl, sv;q=0.8', 'en'],
@@ -19,17 +19,17 @@ describe('chooseTranslation', () => {
     expect(chooseTranslation(undefined, acceptLanguage).code).toBe(expectedCode);
   });
 
-  it('prefers the selected language to the header', () => {
+  test('prefers the selected language to the header', () => {
     expect(chooseTranslation('ar', 'de').code).toBe('ar');
   });
 
-  it('uses the header when the selected language is unsupported', () => {
+  test('uses the header when the selected language is unsupported', () => {
     expect(chooseTranslation('constructor', 'de').code).toBe('de');
   });
 });
 
 describe('TRANSLATIONS', () => {
-  it('holds the 13 supported languages', () => {
+  test('holds the 13 supported languages', () => {
     const codes = TRANSLATIONS.map(({ code }) => code);
 
     expect(codes.join(' ')).toBe('en es fr de pt it pl tr uk ar hi zh ja');

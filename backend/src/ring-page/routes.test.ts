@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { ApiError, RateLimitError } from '../core/apiError';
 import { createHttpServer } from '../core/httpServer';
@@ -34,7 +34,7 @@ async function createServer({ requestLimitPerMinute = 100 } = {}) {
 describe('every page', () => {
   const URLS = ['/r/token', '/r/token?result=sent', '/r/a/b', '/', '/privacy', '/terms'];
 
-  it.each(URLS)('%s has a strict policy and is neither cached nor indexed', async (url) => {
+  test.each(URLS)('%s has a strict policy and is neither cached nor indexed', async (url) => {
     const { server } = await createServer();
 
     const { headers } = await server.inject(url);
@@ -47,7 +47,7 @@ describe('every page', () => {
     });
   });
 
-  it.each(URLS)('%s renders no missing template value', async (url) => {
+  test.each(URLS)('%s renders no missing template value', async (url) => {
     const { server } = await createServer();
 
     const { body } = await server.inject(url);
@@ -57,7 +57,7 @@ describe('every page', () => {
 });
 
 describe('GET /r/:token', () => {
-  it.each(['GET', 'HEAD'])('does not ring on %s', async (method) => {
+  test.each(['GET', 'HEAD'])('does not ring on %s', async (method) => {
     const { server, ringService } = await createServer();
 
     const response = await server.inject({ method, url: '/r/token?note=Parcel&result=sent' });
@@ -66,7 +66,7 @@ describe('GET /r/:token', () => {
     expect(ringService.ring).not.toHaveBeenCalled();
   });
 
-  it('compresses only for a client that accepts gzip', async () => {
+  test('compresses only for a client that accepts gzip', async () => {
     const { server } = await createServer();
 
     const plain = await server.inject('/r/token');
@@ -78,7 +78,7 @@ describe('GET /r/:token', () => {
     expect(gunzipSync(gzipped.rawPayload).toString()).toBe(plain.body);
   });
 
-  it.each(['/r', '/r/', '/r/token/extra'])('answers %s with an HTML 404', async (url) => {
+  test.each(['/r', '/r/', '/r/token/extra'])('answers %s with an HTML 404', async (url) => {
     const { server, ringService } = await createServer();
     ringService.getDoorbell.mockRejectedValue(new ApiError('not_active'));
 
@@ -88,7 +88,7 @@ describe('GET /r/:token', () => {
     expect(response.body).toContain('>This doorbell is no longer active</h1>');
   });
 
-  it('asks the visitor to wait over the request limit', async () => {
+  test('asks the visitor to wait over the request limit', async () => {
     const { server } = await createServer({ requestLimitPerMinute: 1 });
     await server.inject('/r/token');
 
@@ -98,7 +98,7 @@ describe('GET /r/:token', () => {
     expect(response.body).toContain('>Please wait a moment before ringing again<');
   });
 
-  it('reveals nothing about an unexpected error', async () => {
+  test('reveals nothing about an unexpected error', async () => {
     const { server, ringService } = await createServer();
     ringService.getDoorbell.mockRejectedValue(new Error('secret detail'));
 
@@ -110,7 +110,7 @@ describe('GET /r/:token', () => {
 });
 
 describe('POST /r/:token', () => {
-  it('redirects to the result in the selected language', async () => {
+  test('redirects to the result in the selected language', async () => {
     const { submitForm } = await createServer();
 
     const response = await submitForm('Parcel', '/r/token/?lang=de&utm_source=sign');
@@ -119,7 +119,7 @@ describe('POST /r/:token', () => {
     expect(response.headers.location).toBe('/r/token?result=sent&lang=de');
   });
 
-  it('redirects a rate-limited ring without a note to the wait result', async () => {
+  test('redirects a rate-limited ring without a note to the wait result', async () => {
     const { ringService, submitForm } = await createServer();
     ringService.ring.mockRejectedValue(new RateLimitError(5_000));
 
@@ -129,7 +129,7 @@ describe('POST /r/:token', () => {
     expect(response.headers.location).toBe('/r/token?result=wait');
   });
 
-  it('returns the note in the form over the request limit', async () => {
+  test('returns the note in the form over the request limit', async () => {
     const { submitForm } = await createServer({ requestLimitPerMinute: 1 });
     await submitForm('First');
 
@@ -139,7 +139,7 @@ describe('POST /r/:token', () => {
     expect(response.body).toContain('>Second</textarea>');
   });
 
-  it('escapes a returned note', async () => {
+  test('escapes a returned note', async () => {
     const { ringService, submitForm } = await createServer();
     ringService.ring.mockRejectedValue(new ApiError('unavailable'));
 

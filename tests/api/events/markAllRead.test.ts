@@ -16,7 +16,11 @@ test('events up to and including createdBefore become read', async ({ backend, o
   expect(await listUnreadIds(owner)).toEqual([laterEventId]);
 });
 
-test('dotId limits it to one dot', async ({ backend, premiumOwner, photoDot }) => {
+test("with dotId, only that dot's events become read", async ({
+  backend,
+  premiumOwner,
+  photoDot,
+}) => {
   await backend.createEvent(photoDot);
   const otherEventId = await backend.createEvent(await premiumOwner.createDot());
 
@@ -28,7 +32,12 @@ test('dotId limits it to one dot', async ({ backend, premiumOwner, photoDot }) =
   expect(await listUnreadIds(premiumOwner)).toEqual([otherEventId]);
 });
 
-test('it covers more events than one batch holds', async ({ backend, owner, dot, database }) => {
+test('more events than one batch holds all become read', async ({
+  backend,
+  owner,
+  dot,
+  database,
+}) => {
   await database.query(
     `insert into events (id, owner_id, dot_id, token, has_photo, read, created_at, updated_at)
      select gen_random_uuid(), $1, $2, $3, false, false, time, time

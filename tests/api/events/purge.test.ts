@@ -62,7 +62,7 @@ test('an upgrade before the purge keeps hidden events', async ({ backend, owner,
   expect(await owner.listEvents()).toHaveLength(1);
 });
 
-test('it reaches more owners than one page holds', async ({ backend, database }) => {
+test('a purge reaches more owners than one page holds', async ({ backend, database }) => {
   const owners = await Promise.all(Array.from({ length: 101 }, () => backend.createOwner()));
   await Promise.all(owners.map(async (owner) => backend.ring(await owner.createDot())));
 

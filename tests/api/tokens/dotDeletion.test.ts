@@ -17,7 +17,7 @@ test('the events of every token version become tombstones', async ({
   expect(await premiumOwner.listChanges()).toMatchObject([{ deleted: true }, { deleted: true }]);
 });
 
-test('its photos are deleted', async ({ backend, premiumOwner, photoDot, database }) => {
+test("the dot's photos are deleted", async ({ backend, premiumOwner, photoDot, database }) => {
   await backend.createEvent(photoDot, createRingForm({ photo: await createJpeg() }));
 
   await premiumOwner.sendRequest('DELETE', `/dots/${photoDot.dotId}`);

@@ -15,13 +15,13 @@ describe('on a device with the 24-hour clock', () => {
     getCalendars.mockReturnValue([{ timeZone: 'America/New_York', uses24hourClock: true }]);
   });
 
-  it('the Log shows 24-hour times', async () => {
+  test('the Log shows 24-hour times', async () => {
     await launchEveningLog();
 
     expect(getRowLabels()).toEqual(['Unread, Front, 18:05, Parcel']);
   });
 
-  it('Event detail shows a 24-hour timestamp', async () => {
+  test('Event detail shows a 24-hour timestamp', async () => {
     await launchEveningLog();
 
     await pressButton(/Parcel/);

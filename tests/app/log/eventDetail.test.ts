@@ -18,7 +18,7 @@ async function setUpNotificationTap() {
 }
 
 describe('Event detail', () => {
-  it('shows the dot, the full timestamp and the note', async () => {
+  test('shows the dot, the full timestamp and the note', async () => {
     await launchEventDetail({ ageMs: 48_000, note: 'Parcel' });
 
     expect(screen.getByRole('heading', { name: 'Front' })).toBeOnTheScreen();
@@ -26,19 +26,19 @@ describe('Event detail', () => {
     expect(screen.getByText('Parcel')).toBeOnTheScreen();
   });
 
-  it('says that someone rang if there is neither a note nor a photo', async () => {
+  test('says that someone rang if there is neither a note nor a photo', async () => {
     await launchEventDetail({});
 
     expect(screen.getByText('They rang without leaving a note')).toBeOnTheScreen();
   });
 
-  it('leaves the ring unread when it opens', async () => {
+  test('leaves the ring unread when it opens', async () => {
     const app = await launchEventDetail({});
 
     expect(await listStoredEvents(app)).toMatchObject([{ read: false }]);
   });
 
-  it('marks the ring read on "Mark read"', async () => {
+  test('marks the ring read on "Mark read"', async () => {
     const app = await launchEventDetail({});
 
     await pressButton('Mark read');
@@ -47,7 +47,7 @@ describe('Event detail', () => {
     expect(await listStoredEvents(app)).toMatchObject([{ read: true }]);
   });
 
-  it('sends an offline "Mark read" once the connection returns', async () => {
+  test('sends an offline "Mark read" once the connection returns', async () => {
     const app = await launchEventDetail({});
     await app.goOffline();
     await pressButton('Mark read');
@@ -59,7 +59,7 @@ describe('Event detail', () => {
 });
 
 describe('deleting a ring', () => {
-  it('returns to the Log without the ring after the confirmation', async () => {
+  test('returns to the Log without the ring after the confirmation', async () => {
     const app = await launchOwnerApp({ location: '/log', dots: [PARCEL_DOT] });
     await pressButton(/Parcel/);
     await pressButton('Delete');
@@ -70,7 +70,7 @@ describe('deleting a ring', () => {
     expect(await listStoredEvents(app)).toMatchObject([{ deleted: true }]);
   });
 
-  it('keeps the ring if the owner cancels', async () => {
+  test('keeps the ring if the owner cancels', async () => {
     const app = await launchEventDetail({});
     await pressButton('Delete');
 
@@ -80,7 +80,7 @@ describe('deleting a ring', () => {
     expect(await listStoredEvents(app)).toMatchObject([{ deleted: false }]);
   });
 
-  it('shows a failure in the confirmation', async () => {
+  test('shows a failure in the confirmation', async () => {
     const app = await launchEventDetail({});
     await app.backend.addFault({ mode: 'failing', method: 'DELETE', error: 'internal_error' });
     await pressButton('Delete');
@@ -90,7 +90,7 @@ describe('deleting a ring', () => {
     expect(screen.getByText('Something went wrong. Try again.')).toBeOnTheScreen();
   });
 
-  it('is disabled offline, with the reason', async () => {
+  test('is disabled offline, with the reason', async () => {
     const app = await launchEventDetail({ ageMs: HOUR_MS });
 
     await app.goOffline();
@@ -101,7 +101,7 @@ describe('deleting a ring', () => {
 });
 
 describe('after a notification tap that starts the app', () => {
-  it('shows placeholders until the ring has synced', async () => {
+  test('shows placeholders until the ring has synced', async () => {
     const app = await setUpNotificationTap();
     await app.backend.addFault({ mode: 'hanging', path: '/events' });
 
@@ -110,7 +110,7 @@ describe('after a notification tap that starts the app', () => {
     expect(await screen.findByRole('progressbar', { name: 'Loading ring' })).toBeOnTheScreen();
   });
 
-  it('leads from the ring back to Dots', async () => {
+  test('leads from the ring back to Dots', async () => {
     const app = await setUpNotificationTap();
     await app.launch();
     await screen.findByText('Parcel');
@@ -120,7 +120,7 @@ describe('after a notification tap that starts the app', () => {
     expect(screen.getByRole('heading', { name: 'Dots' })).toBeOnTheScreen();
   });
 
-  it('loads the ring on "Try again" after a failed sync', async () => {
+  test('loads the ring on "Try again" after a failed sync', async () => {
     const app = await setUpNotificationTap();
     await app.backend.addFault({ mode: 'unreachable', path: '/events' });
     await app.launch();
@@ -134,7 +134,7 @@ describe('after a notification tap that starts the app', () => {
 });
 
 describe('an unavailable ring', () => {
-  it('replaces a ring that another device deletes', async () => {
+  test('replaces a ring that another device deletes', async () => {
     const app = await launchEventDetail({});
 
     await sendOwnerRequest(app, 'DELETE', `/events/${app.events[0].id}`);
@@ -143,7 +143,7 @@ describe('an unavailable ring', () => {
     expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
   });
 
-  it('replaces a ring that the free tier hides', async () => {
+  test('replaces a ring that the free tier hides', async () => {
     const app = await setUpOwner({ dots: [{ name: 'Front', events: [{ ageMs: 8 * DAY_MS }] }] });
 
     await app.launch({ location: `/events/${app.events[0].id}` });
@@ -151,7 +151,7 @@ describe('an unavailable ring', () => {
     expect(screen.getByText(UNAVAILABLE_TITLE)).toBeOnTheScreen();
   });
 
-  it('leads to the Log', async () => {
+  test('leads to the Log', async () => {
     await launchOwnerApp({ location: '/events/unknown', dots: [PARCEL_DOT] });
 
     await pressButton('Go to Log');

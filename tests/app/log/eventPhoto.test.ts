@@ -11,13 +11,13 @@ function emitPhotoEvent(eventName: 'load' | 'error', source = { width: 1600, hei
 }
 
 describe("a ring's photo", () => {
-  it('shows that it is loading', async () => {
+  test('shows that it is loading', async () => {
     await launchEventDetail({ photo: 'parcel' });
 
     expect(screen.getByRole('button', { name: 'Loading photo', busy: true })).toBeOnTheScreen();
   });
 
-  it('is not cropped if it is a portrait', async () => {
+  test('is not cropped if it is a portrait', async () => {
     await launchEventDetail({ photo: 'parcel' });
 
     emitPhotoEvent('load', { width: 1200, height: 1600 });
@@ -25,7 +25,7 @@ describe("a ring's photo", () => {
     expect(screen.getByLabelText("Visitor's photo")).toHaveProp('contentFit', 'contain');
   });
 
-  it('opens at full size once it has loaded', async () => {
+  test('opens at full size once it has loaded', async () => {
     const app = await launchEventDetail({ photo: 'parcel' });
     emitPhotoEvent('load');
 
@@ -35,7 +35,7 @@ describe("a ring's photo", () => {
     expect(uri).toBe(`${app.backend.url}/events/${app.events[0].id}/photo`);
   });
 
-  it('leaves full size on "Close"', async () => {
+  test('leaves full size on "Close"', async () => {
     await launchEventDetail({ photo: 'parcel' });
     emitPhotoEvent('load');
     await pressButton('View photo at full size');
@@ -45,7 +45,7 @@ describe("a ring's photo", () => {
     expect(screen.queryAllByLabelText(FULL_SIZE_PHOTO)).toHaveLength(0);
   });
 
-  it('says that it failed to load', async () => {
+  test('says that it failed to load', async () => {
     await launchEventDetail({ photo: 'parcel' });
 
     emitPhotoEvent('error');
@@ -53,7 +53,7 @@ describe("a ring's photo", () => {
     expect(screen.getByText("Couldn't load the photo")).toBeOnTheScreen();
   });
 
-  it('loads again on "Try again"', async () => {
+  test('loads again on "Try again"', async () => {
     await launchEventDetail({ photo: 'parcel' });
     emitPhotoEvent('error');
 
@@ -62,7 +62,7 @@ describe("a ring's photo", () => {
     expect(screen.getByRole('button', { name: 'Loading photo' })).toBeOnTheScreen();
   });
 
-  it('loads again by itself when the connection returns', async () => {
+  test('loads again by itself when the connection returns', async () => {
     const app = await launchEventDetail({ photo: 'parcel' });
     await app.goOffline();
     emitPhotoEvent('error');

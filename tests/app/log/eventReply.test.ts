@@ -7,13 +7,13 @@ import { pressButton } from '../support/userActions';
 import { launchEventDetail } from './logSupport';
 
 describe('an open reply', () => {
-  it('says how many minutes are left', async () => {
+  test('says how many minutes are left', async () => {
     await launchEventDetail({ ageMs: 3 * MINUTE_MS });
 
     expect(screen.getByText('You can reply for 12 more minutes.')).toBeOnTheScreen();
   });
 
-  it('reaches the backend and marks the ring read', async () => {
+  test('reaches the backend and marks the ring read', async () => {
     const app = await launchEventDetail({});
 
     await pressButton('On my way');
@@ -21,7 +21,7 @@ describe('an open reply', () => {
     expect(await listStoredEvents(app)).toMatchObject([{ reply: 'on_my_way', read: true }]);
   });
 
-  it('shows as selected once it is sent', async () => {
+  test('shows as selected once it is sent', async () => {
     await launchEventDetail({});
 
     await pressButton('On my way');
@@ -30,7 +30,7 @@ describe('an open reply', () => {
     expect(screen.getByText('Sent. You can change it for 15 more minutes.')).toBeOnTheScreen();
   });
 
-  it('disables the other replies while it is being sent', async () => {
+  test('disables the other replies while it is being sent', async () => {
     const app = await launchEventDetail({});
     await app.backend.addFault({ mode: 'hanging', path: '/reply' });
 
@@ -40,7 +40,7 @@ describe('an open reply', () => {
     expect(screen.getByRole('button', { name: 'Leave it at the door' })).toBeDisabled();
   });
 
-  it('can be changed until the last millisecond of the window', async () => {
+  test('can be changed until the last millisecond of the window', async () => {
     const app = await launchEventDetail({ ageMs: REPLY_WINDOW_MS - 1, reply: 'on_my_way' });
 
     await pressButton('Leave it at the door');
@@ -48,7 +48,7 @@ describe('an open reply', () => {
     expect(await listStoredEvents(app)).toMatchObject([{ reply: 'leave_at_door' }]);
   });
 
-  it('says that it was not sent after a failure', async () => {
+  test('says that it was not sent after a failure', async () => {
     const app = await launchEventDetail({});
     await app.backend.addFault({ mode: 'failing', path: '/reply', error: 'internal_error' });
 
@@ -58,7 +58,7 @@ describe('an open reply', () => {
     expect(screen.getByRole('button', { name: 'On my way', selected: false })).toBeEnabled();
   });
 
-  it('withdraws the failure once a sync shows that only the response was lost', async () => {
+  test('withdraws the failure once a sync shows that only the response was lost', async () => {
     const app = await launchEventDetail({});
     await app.backend.addFault({ mode: 'responseLost', path: '/reply' });
     await pressButton('On my way');
@@ -69,7 +69,7 @@ describe('an open reply', () => {
     expect(screen.queryAllByText('Reply not sent')).toHaveLength(0);
   });
 
-  it('is disabled offline, with the reason', async () => {
+  test('is disabled offline, with the reason', async () => {
     const app = await launchEventDetail({});
 
     await app.goOffline();
@@ -80,7 +80,7 @@ describe('an open reply', () => {
 });
 
 describe('an expired reply', () => {
-  it('offers no buttons from 15 minutes after the ring', async () => {
+  test('offers no buttons from 15 minutes after the ring', async () => {
     const app = await launchEventDetail({});
 
     await app.advanceClock(REPLY_WINDOW_MS);
@@ -90,14 +90,14 @@ describe('an expired reply', () => {
     expect(screen.queryAllByRole('button', { name: 'On my way' })).toHaveLength(0);
   });
 
-  it('shows what was sent', async () => {
+  test('shows what was sent', async () => {
     await launchEventDetail({ ageMs: HOUR_MS, read: true, reply: 'leave_at_door' });
 
     expect(screen.getByText('Leave it at the door')).toBeOnTheScreen();
     expect(screen.queryAllByRole('button', { name: 'Leave it at the door' })).toHaveLength(0);
   });
 
-  it("says that it is too late if the window has closed only on the backend's clock", async () => {
+  test("says that it is too late if the window has closed only on the backend's clock", async () => {
     const app = await launchEventDetail({});
     await app.backend.advanceClock(REPLY_WINDOW_MS);
 

@@ -4,7 +4,7 @@ import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
 
 describe('exporting the log', () => {
-  it('includes only the rings that the free tier shows', async () => {
+  test('includes only the rings that the free tier shows', async () => {
     const events = [{ note: 'Parcel' }, { ageMs: 8 * DAY_MS, note: 'Meter reading' }];
     const app = await launchOwnerApp({ location: '/privacy', dots: [{ name: 'Front', events }] });
 

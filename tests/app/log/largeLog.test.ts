@@ -20,7 +20,7 @@ async function scrollLog(stepCount: number) {
 }
 
 describe('a large log', () => {
-  it('mounts a bounded number of rows while 10,000 rings scroll', async () => {
+  test('mounts a bounded number of rows while 10,000 rings scroll', async () => {
     const dots = [{ name: 'Shop', generatedEventCount: 10_000 }];
     await launchOwnerApp({ location: '/log', tier: 'premium', dots });
 
@@ -30,7 +30,7 @@ describe('a large log', () => {
     expect(getRowLabels().length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
   });
 
-  it('reaches the oldest of 250 rings by scrolling', async () => {
+  test('reaches the oldest of 250 rings by scrolling', async () => {
     const events = Array.from({ length: 250 }, (_, index) => ({
       ageMs: index * MINUTE_MS,
       note: `Ring ${index + 1}`,

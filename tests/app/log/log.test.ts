@@ -16,7 +16,7 @@ function launchLog(events, tier?) {
 }
 
 describe('Log', () => {
-  it('shows placeholders until the rings have loaded', async () => {
+  test('shows placeholders until the rings have loaded', async () => {
     const app = await setUpOwner({ dots: [PARCEL_DOT] });
     await app.backend.addFault({ mode: 'hanging', path: '/events' });
 
@@ -25,13 +25,13 @@ describe('Log', () => {
     expect(await screen.findByRole('progressbar', { name: 'Loading rings' })).toBeOnTheScreen();
   });
 
-  it('shows "No rings yet" without rings', async () => {
+  test('shows "No rings yet" without rings', async () => {
     await launchLog([]);
 
     expect(await screen.findByRole('heading', { name: 'No rings yet' })).toBeOnTheScreen();
   });
 
-  it('loads the rings on "Try again" after a failed first load', async () => {
+  test('loads the rings on "Try again" after a failed first load', async () => {
     const app = await setUpOwner({ dots: [PARCEL_DOT] });
     await app.backend.addFault({ mode: 'failing', path: '/events' });
     await app.launch({ location: '/log' });
@@ -43,7 +43,7 @@ describe('Log', () => {
     expect(screen.getByText('Parcel')).toBeOnTheScreen();
   });
 
-  it('lists rings newest first, each with its dot, local time and note', async () => {
+  test('lists rings newest first, each with its dot, local time and note', async () => {
     await launchLog([{ ageMs: HOUR_MS, read: true }, ...PARCEL_DOT.events]);
 
     expect(getRowLabels()).toEqual([
@@ -52,7 +52,7 @@ describe('Log', () => {
     ]);
   });
 
-  it("groups rings by day in the device's time zone", async () => {
+  test("groups rings by day in the device's time zone", async () => {
     // 11 hours ago is today in UTC, but yesterday in the device's time zone.
     await launchLog([{ ageMs: HOUR_MS }, { ageMs: 11 * HOUR_MS }, { ageMs: 3 * DAY_MS }]);
 
@@ -60,7 +60,7 @@ describe('Log', () => {
     expect(headings).toEqual(['Log', 'Today', 'Yesterday', 'Sunday, June 7']);
   });
 
-  it('renames "Today" to "Yesterday" after midnight', async () => {
+  test('renames "Today" to "Yesterday" after midnight', async () => {
     const app = await launchLog(PARCEL_DOT.events);
 
     await app.advanceClock(DAY_MS);
@@ -69,13 +69,13 @@ describe('Log', () => {
     expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
   });
 
-  it('shows what was replied', async () => {
+  test('shows what was replied', async () => {
     await launchLog([{ read: true, reply: 'leave_at_door' }]);
 
     expect(screen.getByText('Leave it at the door')).toBeOnTheScreen();
   });
 
-  it('adds a ring when its push arrives', async () => {
+  test('adds a ring when its push arrives', async () => {
     const app = await launchLog([]);
 
     await app.ring(app.tokens[0].token, { note: 'Parcel' });
@@ -83,7 +83,7 @@ describe('Log', () => {
     expect(getRowLabels()).toEqual(['Unread, Front, 9:41 AM, Parcel']);
   });
 
-  it('fetches new rings on pull to refresh', async () => {
+  test('fetches new rings on pull to refresh', async () => {
     const app = await launchLog([]);
     await app.backend.ring(app.tokens[0].token, { note: 'Parcel' });
 
@@ -93,7 +93,7 @@ describe('Log', () => {
     expect(screen.getByText('Parcel')).toBeOnTheScreen();
   });
 
-  it('opens Event detail from a row', async () => {
+  test('opens Event detail from a row', async () => {
     await launchLog(PARCEL_DOT.events);
 
     await pressButton(/Parcel/);
@@ -101,7 +101,7 @@ describe('Log', () => {
     expect(screen.getByText('Wednesday, June 10, 2026 at 9:38:00 AM')).toBeOnTheScreen();
   });
 
-  it('Acceptance check 6: a photo ring on Premium shows a thumbnail in the log', async () => {
+  test('Acceptance check 6: a photo ring on Premium shows a thumbnail in the log', async () => {
     const app = await launchLog([], 'premium');
 
     await app.ring(app.tokens[0].token, { photo: 'parcel' });
@@ -111,14 +111,14 @@ describe('Log', () => {
     expect(response.headers['content-type']).toBe('image/jpeg');
   });
 
-  it('shows no thumbnail for a ring without a photo', async () => {
+  test('shows no thumbnail for a ring without a photo', async () => {
     await launchLog(PARCEL_DOT.events, 'premium');
 
     expect(screen.getByText('Parcel')).toBeOnTheScreen();
     expect(screen.queryAllByLabelText('Photo thumbnail')).toHaveLength(0);
   });
 
-  it('shows the cached rings with the "Offline" tag without a network', async () => {
+  test('shows the cached rings with the "Offline" tag without a network', async () => {
     const app = await launchLog(PARCEL_DOT.events);
 
     await app.goOffline();
@@ -127,7 +127,7 @@ describe('Log', () => {
     expect(screen.getByText('Parcel')).toBeOnTheScreen();
   });
 
-  it('links to the system settings while notifications are denied', async () => {
+  test('links to the system settings while notifications are denied', async () => {
     const app = await setUpOwner({ dots: [PARCEL_DOT] });
     app.services.notificationService.setPermission('denied');
     await app.launch({ location: '/log' });

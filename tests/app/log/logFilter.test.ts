@@ -25,7 +25,7 @@ async function selectChip(label: string) {
 }
 
 describe('filter', () => {
-  it("limits the list to the selected dot's rings", async () => {
+  test("limits the list to the selected dot's rings", async () => {
     await launchLog();
 
     await selectChip('Studio');
@@ -34,7 +34,7 @@ describe('filter', () => {
     expect(screen.getByRole('button', { name: 'Studio', selected: true })).toBeOnTheScreen();
   });
 
-  it('lists every ring again after "All dots"', async () => {
+  test('lists every ring again after "All dots"', async () => {
     await launchLog();
     await selectChip('Studio');
 
@@ -43,7 +43,7 @@ describe('filter', () => {
     expect(getRowLabels()).toHaveLength(2);
   });
 
-  it('names a selected dot that has no rings', async () => {
+  test('names a selected dot that has no rings', async () => {
     await launchLog();
 
     await selectChip('Gate');
@@ -51,7 +51,7 @@ describe('filter', () => {
     expect(screen.getByText('Nobody has rung at “Gate”.')).toBeOnTheScreen();
   });
 
-  it('lists every ring again after "Show all dots"', async () => {
+  test('lists every ring again after "Show all dots"', async () => {
     await launchLog();
     await selectChip('Gate');
 
@@ -60,7 +60,7 @@ describe('filter', () => {
     expect(getRowLabels()).toHaveLength(2);
   });
 
-  it('resets when the selected dot is deleted on another device', async () => {
+  test('resets when the selected dot is deleted on another device', async () => {
     const app = await launchLog();
     await selectChip('Studio');
     const { dotId } = app.tokens[1];
@@ -75,7 +75,7 @@ describe('filter', () => {
 });
 
 describe('Mark all read', () => {
-  it('marks the rings of all dots read on the backend', async () => {
+  test('marks the rings of all dots read on the backend', async () => {
     const app = await launchLog();
 
     await pressButton('Mark all read');
@@ -83,7 +83,7 @@ describe('Mark all read', () => {
     expect(await listStoredEvents(app)).toMatchObject([{ read: true }, { read: true }]);
   });
 
-  it('leaves the rings outside the filter unread', async () => {
+  test('leaves the rings outside the filter unread', async () => {
     await launchLog();
     await selectChip('Studio');
 
@@ -93,7 +93,7 @@ describe('Mark all read', () => {
     expect(getRowLabels()).toEqual(['Unread, Front, 9:41 AM, Parcel', 'Studio, 8:41 AM, Portrait']);
   });
 
-  it('is absent once the filter has no unread ring', async () => {
+  test('is absent once the filter has no unread ring', async () => {
     await launchLog();
     await selectChip('Studio');
 
@@ -102,7 +102,7 @@ describe('Mark all read', () => {
     expect(screen.queryAllByText('Mark all read')).toHaveLength(0);
   });
 
-  it('shows the change at once while offline', async () => {
+  test('shows the change at once while offline', async () => {
     const app = await launchLog();
     await app.goOffline();
 

@@ -15,26 +15,26 @@ function launchLog(tier, events) {
 }
 
 describe('history on the free tier', () => {
-  it('Acceptance check 7: of rings 8 days and 1 day old, only the newer shows, with the footer', async () => {
+  test('Acceptance check 7: of rings 8 days and 1 day old, only the newer shows, with the footer', async () => {
     await launchLog('free', [OLD_RING, RECENT_RING]);
 
     expect(getRowLabels()).toEqual(['Unread, Front, 9:41 AM, Parcel']);
     expect(screen.getByText('Older rings need Premium')).toBeOnTheScreen();
   });
 
-  it('shows a ring that is exactly 7 days old', async () => {
+  test('shows a ring that is exactly 7 days old', async () => {
     await launchLog('free', [{ ageMs: 7 * DAY_MS }]);
 
     expect(getRowLabels()).toHaveLength(1);
   });
 
-  it('hides a ring that is 7 days and 1 ms old', async () => {
+  test('hides a ring that is 7 days and 1 ms old', async () => {
     await launchLog('free', [{ ageMs: 7 * DAY_MS + 1 }]);
 
     expect(screen.getByText('Nobody has rung in the last 7 days.')).toBeOnTheScreen();
   });
 
-  it('hides a ring that passes the cutoff while the app runs', async () => {
+  test('hides a ring that passes the cutoff while the app runs', async () => {
     const app = await launchLog('free', [{ ageMs: 7 * DAY_MS }, RECENT_RING]);
 
     await app.advanceClock(1);
@@ -43,7 +43,7 @@ describe('history on the free tier', () => {
     expect(getRowLabels()).toEqual(['Unread, Front, 9:41 AM, Parcel']);
   });
 
-  it('restores the hidden rings after a purchase that starts at the footer', async () => {
+  test('restores the hidden rings after a purchase that starts at the footer', async () => {
     await launchLog('free', [OLD_RING, RECENT_RING]);
 
     await pressButton(FOOTER);
@@ -54,7 +54,7 @@ describe('history on the free tier', () => {
 });
 
 describe('history on Premium', () => {
-  it('shows a months-old ring, without the footer', async () => {
+  test('shows a months-old ring, without the footer', async () => {
     await launchLog('premium', [{ ...OLD_RING, ageMs: 200 * DAY_MS }]);
 
     expect(screen.getByText('Meter reading')).toBeOnTheScreen();
@@ -63,13 +63,13 @@ describe('history on Premium', () => {
 });
 
 describe('purge date', () => {
-  it('is 7 days after the downgrade', async () => {
+  test('is 7 days after the downgrade', async () => {
     await launchLog('expired', [OLD_RING, RECENT_RING]);
 
     expect(screen.getByText(PURGE_NOTICE)).toBeOnTheScreen();
   });
 
-  it('leads to the Paywall', async () => {
+  test('leads to the Paywall', async () => {
     await launchLog('expired', [OLD_RING]);
 
     await pressButton('Keep them with Premium');
@@ -77,7 +77,7 @@ describe('purge date', () => {
     expect(await screen.findByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
   });
 
-  it('is absent once it has passed', async () => {
+  test('is absent once it has passed', async () => {
     const app = await launchLog('expired', [OLD_RING, RECENT_RING]);
 
     await app.advanceClock(7 * DAY_MS);
@@ -86,13 +86,13 @@ describe('purge date', () => {
     expect(screen.queryAllByText(PURGE_NOTICE)).toHaveLength(0);
   });
 
-  it('is absent if no ring is hidden', async () => {
+  test('is absent if no ring is hidden', async () => {
     await launchLog('expired', [RECENT_RING]);
 
     expect(screen.queryAllByText(PURGE_NOTICE)).toHaveLength(0);
   });
 
-  it('is absent for an owner who never subscribed', async () => {
+  test('is absent for an owner who never subscribed', async () => {
     await launchLog('free', [OLD_RING]);
 
     expect(screen.queryAllByText(/will be deleted/)).toHaveLength(0);

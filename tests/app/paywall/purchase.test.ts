@@ -91,7 +91,7 @@ test('a pending purchase waits for approval, and the approval closes the Paywall
 });
 
 describe('a purchase that the store completed', () => {
-  it('succeeds while the backend is unreachable, and reaches it later', async () => {
+  test('succeeds while the backend is unreachable, and reaches it later', async () => {
     const app = await openPaywall();
     await app.backend.addFault({ mode: 'unreachable', path: '/subscription' });
 
@@ -103,7 +103,7 @@ describe('a purchase that the store completed', () => {
     expect(await fetchTier(app)).toBe('premium');
   });
 
-  it('is not shown as a failed payment while the backend refuses it', async () => {
+  test('is not shown as a failed payment while the backend refuses it', async () => {
     const { backend } = await openPaywall();
     const fault = { method: 'PUT', path: '/subscription', error: 'invalid_transaction' } as const;
     await backend.addFault({ mode: 'failing', ...fault });
@@ -114,7 +114,7 @@ describe('a purchase that the store completed', () => {
     expect(screen.queryAllByRole('button', { name: /^Buy/ })).toHaveLength(0);
   });
 
-  it('is activated by Check again after a failed lookup', async () => {
+  test('is activated by Check again after a failed lookup', async () => {
     const app = await openPaywall();
     app.services.billing.faults.fail('entitlement');
     await pressButton('Buy yearly');
@@ -128,7 +128,7 @@ describe('a purchase that the store completed', () => {
 });
 
 describe('Restore', () => {
-  it('activates a subscription of the store account and closes the Paywall', async () => {
+  test('activates a subscription of the store account and closes the Paywall', async () => {
     const app = await openPaywall();
     app.services.billing.account.startSubscription();
 
@@ -138,7 +138,7 @@ describe('Restore', () => {
     expect(await fetchTier(app)).toBe('premium');
   });
 
-  it('says so if there is nothing to restore', async () => {
+  test('says so if there is nothing to restore', async () => {
     await openPaywall();
 
     await pressButton('Restore');
@@ -146,7 +146,7 @@ describe('Restore', () => {
     expect(await screen.findByText('No subscription to restore')).toBeOnTheScreen();
   });
 
-  it('reports a store failure', async () => {
+  test('reports a store failure', async () => {
     const { services } = await openPaywall();
     services.billing.faults.fail('restore');
 

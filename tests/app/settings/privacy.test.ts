@@ -33,7 +33,7 @@ test("the policy link opens the backend's page", async () => {
 });
 
 describe('Export log', () => {
-  it('shares the log as CSV, also offline', async () => {
+  test('shares the log as CSV, also offline', async () => {
     const app = await launchPrivacy();
     await app.goOffline();
 
@@ -44,7 +44,7 @@ describe('Export log', () => {
     ]);
   });
 
-  it('reports a failure', async () => {
+  test('reports a failure', async () => {
     const { services } = await launchPrivacy();
     services.exportService.faults.fail('shareFile');
 
@@ -53,7 +53,7 @@ describe('Export log', () => {
     expect(await screen.findByText("Couldn't export the log. Try again.")).toBeOnTheScreen();
   });
 
-  it('is disabled without rings', async () => {
+  test('is disabled without rings', async () => {
     await launchOwnerApp({ location: '/privacy' });
 
     expect(screen.getByRole('button', { name: /No rings to export/ })).toBeDisabled();
@@ -61,7 +61,7 @@ describe('Export log', () => {
 });
 
 describe('Erase all my data', () => {
-  it('warns that it does not cancel a subscription', async () => {
+  test('warns that it does not cancel a subscription', async () => {
     await launchPrivacy();
 
     await pressButton(/^Erase all my data/);
@@ -69,7 +69,7 @@ describe('Erase all my data', () => {
     expect(screen.getByText(/doesn't cancel a subscription/)).toBeOnTheScreen();
   });
 
-  it('does not cover a ring that a notification opens', async () => {
+  test('does not cover a ring that a notification opens', async () => {
     const { services, events } = await launchPrivacy();
     await pressButton(/^Erase all my data/);
     const [{ id: eventId, dotId }] = events;
@@ -80,7 +80,7 @@ describe('Erase all my data', () => {
     expect(screen.queryAllByText('Erase all your data?')).toHaveLength(0);
   });
 
-  it('erases nothing after Cancel', async () => {
+  test('erases nothing after Cancel', async () => {
     const { backend, ownerToken } = await launchPrivacy();
     await pressButton(/^Erase all my data/);
 
@@ -89,7 +89,7 @@ describe('Erase all my data', () => {
     expect(await backend.listTokens(ownerToken)).toHaveLength(1);
   });
 
-  it('removes the owner from the backend, and makes the ring URL inactive', async () => {
+  test('removes the owner from the backend, and makes the ring URL inactive', async () => {
     const { backend, ownerToken, tokens } = await launchPrivacy();
 
     await eraseAllData();
@@ -98,7 +98,7 @@ describe('Erase all my data', () => {
     expect(await fetchRingPage(tokens[0].ringUrl)).toEqual(INACTIVE_PAGE);
   });
 
-  it('leaves no record in iCloud', async () => {
+  test('leaves no record in iCloud', async () => {
     const { services } = await launchPrivacy();
 
     await eraseAllData();
@@ -106,7 +106,7 @@ describe('Erase all my data', () => {
     expect(services.cloudStore.getAccount().getRecords()).toEqual([]);
   });
 
-  it('leaves no owner data on the device, which returns to onboarding', async () => {
+  test('leaves no owner data on the device, which returns to onboarding', async () => {
     const app = await launchPrivacy();
     const ownerData = RegExp(`${app.ownerToken}|${app.tokens[0].token}|Front|Parcel|premium`);
     expect(dumpDeviceStorage(app)).toMatch(ownerData);
@@ -117,7 +117,7 @@ describe('Erase all my data', () => {
     expect(dumpDeviceStorage(app)).not.toMatch(ownerData);
   });
 
-  it('reports a backend failure', async () => {
+  test('reports a backend failure', async () => {
     const { backend } = await launchPrivacy();
     await backend.addFault({ mode: 'failing', method: 'DELETE', error: 'internal_error' });
 
@@ -126,7 +126,7 @@ describe('Erase all my data', () => {
     expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   });
 
-  it('is disabled offline, with the reason', async () => {
+  test('is disabled offline, with the reason', async () => {
     const app = await launchPrivacy();
 
     await app.goOffline();

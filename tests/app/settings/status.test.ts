@@ -20,21 +20,21 @@ function getNotificationsRow() {
 }
 
 describe('notifications', () => {
-  it('show as on, without a banner, when permitted', async () => {
+  test('show as on, without a banner, when permitted', async () => {
     await launchWithPermission('granted');
 
     expect(getNotificationsRow()).toHaveTextContent(/On/);
     expect(screen.queryAllByText("Rings won't alert you")).toHaveLength(0);
   });
 
-  it('show as off, with the banner, when denied', async () => {
+  test('show as off, with the banner, when denied', async () => {
     await launchWithPermission('denied');
 
     expect(getNotificationsRow()).toHaveTextContent(/Off/);
     expect(screen.getByText("Rings won't alert you")).toBeOnTheScreen();
   });
 
-  it('open the system settings when denied', async () => {
+  test('open the system settings when denied', async () => {
     const { services } = await launchWithPermission('denied');
 
     await pressButton(/^Notifications/);
@@ -42,7 +42,7 @@ describe('notifications', () => {
     expect(services.systemSettings.getOpenedUrls()).toEqual([APP_SETTINGS_URL]);
   });
 
-  it('ask for the permission if iOS has not asked yet', async () => {
+  test('ask for the permission if iOS has not asked yet', async () => {
     await launchWithPermission('undetermined');
 
     await pressButton(/^Notifications/);
@@ -52,13 +52,13 @@ describe('notifications', () => {
 });
 
 describe('iCloud', () => {
-  it('shows as signed in', async () => {
+  test('shows as signed in', async () => {
     await launchOwnerApp({ location });
 
     expect(screen.getByText('Signed in')).toBeOnTheScreen();
   });
 
-  it('shows as unavailable during an outage', async () => {
+  test('shows as unavailable during an outage', async () => {
     const app = await launchOwnerApp({ location });
     app.services.cloudStore.setAccountStatus('temporarilyUnavailable');
 
@@ -67,7 +67,7 @@ describe('iCloud', () => {
     expect(await screen.findByText('Unavailable')).toBeOnTheScreen();
   });
 
-  it('shows as full after a write exceeds the quota', async () => {
+  test('shows as full after a write exceeds the quota', async () => {
     const app = await setUpOwner({ tier: 'premium' });
     app.services.cloudStore.getAccount().setFull(true);
 
@@ -91,7 +91,7 @@ test('offline, the rows that write are disabled with the reason', async () => {
 describe('appearance', () => {
   afterEach(() => useAppearanceStore.setState({ appearance: 'system' }));
 
-  it.each([
+  test.each([
     ['Light', palettes.light],
     ['Dark', palettes.dark],
   ])('%s recolors the app', async (label, palette) => {

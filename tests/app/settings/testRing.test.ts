@@ -105,7 +105,7 @@ test('with only a paused dot, the sheet leads to Dots', async () => {
 });
 
 describe('a photo', () => {
-  it('is not offered for a dot that does not accept photos', async () => {
+  test('is not offered for a dot that does not accept photos', async () => {
     await openTestRing(PREMIUM_OWNER);
 
     await pressButton('Studio', 'radio');
@@ -113,7 +113,7 @@ describe('a photo', () => {
     expect(screen.queryAllByText('Add photo')).toHaveLength(0);
   });
 
-  it('is stored with the ring', async () => {
+  test('is stored with the ring', async () => {
     const app = await openTestRing(PREMIUM_OWNER);
     await attachPhoto(app);
 
@@ -122,7 +122,7 @@ describe('a photo', () => {
     expect(await listStoredEvents(app)).toMatchObject([{ hasPhoto: true }]);
   });
 
-  it('is not sent after Remove photo', async () => {
+  test('is not sent after Remove photo', async () => {
     const app = await openTestRing(PREMIUM_OWNER);
     await attachPhoto(app);
 
@@ -132,7 +132,7 @@ describe('a photo', () => {
     expect(await listStoredEvents(app)).toMatchObject([{ hasPhoto: false }]);
   });
 
-  it('that the backend cannot decode is reported as left out', async () => {
+  test('that the backend cannot decode is reported as left out', async () => {
     await attachPhoto(await openTestRing(PREMIUM_OWNER), 'not a JPEG');
 
     await pressButton('Ring');
@@ -140,7 +140,7 @@ describe('a photo', () => {
     expect(await screen.findByText('The photo was left out')).toBeOnTheScreen();
   });
 
-  it('that the picker cannot read is reported', async () => {
+  test('that the picker cannot read is reported', async () => {
     const { services } = await openTestRing(PREMIUM_OWNER);
     services.photoPicker.faults.fail('pickPhoto');
 
@@ -149,7 +149,7 @@ describe('a photo', () => {
     expect(await screen.findByText("Couldn't read that photo. Try another.")).toBeOnTheScreen();
   });
 
-  it('is picked with the sheet hidden, because a sheet covers native screens', async () => {
+  test('is picked with the sheet hidden, because a sheet covers native screens', async () => {
     const { services } = await openTestRing(PREMIUM_OWNER);
     services.photoPicker.faults.hang('pickPhoto');
 
