@@ -17,7 +17,7 @@ export type ControlClient = ReturnType<typeof createControlClient>;
 /** Returns a client for the `/dev` routes of the dev backend at `url`. */
 export function createControlClient(url: string) {
   const http = axios.create({ baseURL: url, proxy: false });
-  const authorize = (ownerToken: string) => ({
+  const getOwnerRequestConfig = (ownerToken: string) => ({
     headers: { Authorization: `Bearer ${ownerToken}` },
   });
 
@@ -51,9 +51,9 @@ export function createControlClient(url: string) {
       (await http.post<RingReceipt>(`/dev/rings/${token}`, content)).data,
 
     listTokens: async (ownerToken: string) =>
-      (await http.get<TokenList>('/tokens', authorize(ownerToken))).data.tokens,
+      (await http.get<TokenList>('/tokens', getOwnerRequestConfig(ownerToken))).data.tokens,
     sendPurchase: async (ownerToken: string, purchase: SignedPurchase) => {
-      await http.put('/subscription', purchase, authorize(ownerToken));
+      await http.put('/subscription', purchase, getOwnerRequestConfig(ownerToken));
     },
   };
 }

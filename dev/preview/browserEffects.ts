@@ -39,7 +39,7 @@ function showAppSettings({ notificationService }: FakeServices) {
   reactivateApp();
 }
 
-/** Lets the browser play the part of the share sheet, Settings, Safari and the photo library. */
+/** Emulates the share sheet, Settings, Safari and the photo library in the browser. */
 export async function connectBrowserEffects(services: FakeServices): Promise<void> {
   services.exportService.subscribeToExports((recordedExport) => {
     if (recordedExport.kind === 'file') downloadFile(recordedExport);

@@ -5,7 +5,7 @@ type Resolution = 'adoptCloudToken' | 'replaceCloudToken' | 'keepBoth';
 
 /**
  * Decides between the device's owner token and a different one in iCloud. iCloud wins, unless
- * that would abandon working doors or a valid owner.
+ * that would discard an owner that has dots, or the only valid owner.
  */
 export function resolveOwnerTokenConflict(device: OwnerState, cloud: OwnerState): Resolution {
   if (cloud === 'unknown') return 'replaceCloudToken';

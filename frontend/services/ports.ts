@@ -78,7 +78,7 @@ export interface TagWriter {
   isSupported(): Promise<boolean>;
   /** Writes one NDEF URI record, then reads it back. */
   writeUrl(url: string): Promise<TagResult>;
-  /** Makes the tag read-only for good, provided that it holds `expectedUrl`. */
+  /** Makes the tag permanently read-only, provided that it holds `expectedUrl`. */
   lockTag(expectedUrl: string): Promise<TagResult>;
   /** Ends the current session, whose operation resolves with 'cancelled'. */
   cancelSession(): Promise<void>;

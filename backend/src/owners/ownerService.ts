@@ -45,7 +45,7 @@ export function createOwnerService({ store, clock }: { store: Store; clock: Cloc
 
     registerDevice(ownerId: string, device: DeviceRegistration): Promise<void> {
       return store.withOwnerLock(ownerId, async ({ devices }) => {
-        // Reinstalls leave dead tokens behind, so the oldest are evicted to admit a new one.
+        // Reinstalls leave stale device tokens, so the oldest are evicted to admit a new one.
         const otherDevices = (await devices.listByOwner(ownerId)).filter(
           ({ deviceToken }) => deviceToken !== device.deviceToken,
         );

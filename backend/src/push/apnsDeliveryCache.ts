@@ -17,7 +17,7 @@ const MAX_ENTRY_COUNT = 10_000;
 /** The outbox stops retrying a message after this time. */
 const ENTRY_LIFETIME_MS = HOUR_MS;
 
-function getKey({ eventId, ownerRef, body }: PushMessage): string {
+function getMessageKey({ eventId, ownerRef, body }: PushMessage): string {
   return eventId ?? `${ownerRef} ${body}`;
 }
 
@@ -25,7 +25,7 @@ export function createDeliveryCache(clock: Clock): DeliveryCache {
   const entries = new Map<string, { deviceTokens: string[]; expiresAtMs: number }>();
 
   function getDeviceTokens(message: PushMessage): string[] {
-    const entry = entries.get(getKey(message));
+    const entry = entries.get(getMessageKey(message));
     return entry && clock.now().getTime() < entry.expiresAtMs ? entry.deviceTokens : [];
   }
 
@@ -33,7 +33,7 @@ export function createDeliveryCache(clock: Clock): DeliveryCache {
     hasDevice: (message, deviceToken) => getDeviceTokens(message).includes(deviceToken),
 
     addDevice(message, deviceToken) {
-      entries.set(getKey(message), {
+      entries.set(getMessageKey(message), {
         deviceTokens: [...getDeviceTokens(message), deviceToken],
         expiresAtMs: clock.now().getTime() + ENTRY_LIFETIME_MS,
       });
@@ -45,7 +45,7 @@ export function createDeliveryCache(clock: Clock): DeliveryCache {
     },
 
     deleteMessage(message) {
-      entries.delete(getKey(message));
+      entries.delete(getMessageKey(message));
     },
   };
 }

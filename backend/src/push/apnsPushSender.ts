@@ -27,7 +27,7 @@ const EXPIRATION_MS = HOUR_MS;
 /** Leaves the outbox time to record the result before its lease ends. */
 const SEND_TIMEOUT_MS = PUSH_LEASE_MS - SECOND_MS / 2;
 
-function limitDuration(sending: Promise<PushResult>): Promise<PushResult> {
+function applyTimeout(sending: Promise<PushResult>): Promise<PushResult> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => resolve({ status: 'retry', minDelayMs: 0 }), SEND_TIMEOUT_MS);
     sending.finally(() => clearTimeout(timer)).then(resolve, reject);
@@ -112,7 +112,7 @@ export function createApnsPushSender(options: ApnsPushSenderOptions): ApnsPushSe
 
   return {
     async send(message) {
-      const sending = limitDuration(sendToOwner(message));
+      const sending = applyTimeout(sendToOwner(message));
       pendingSends.add(sending);
       const result = await sending.finally(() => pendingSends.delete(sending));
       if (result.status === 'completed') deliveryCache.deleteMessage(message);

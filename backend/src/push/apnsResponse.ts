@@ -11,7 +11,7 @@ export interface ApnsResponse {
 type ApnsOutcome =
   | { kind: 'accepted' }
   | { kind: 'unregistered' }
-  /** Either the device token or our topic or environment is wrong. */
+  /** Either the device token or the configured topic or environment is wrong. */
   | { kind: 'badDeviceToken' }
   /** The request has a defect that no retry corrects. */
   | { kind: 'malformed' }

@@ -30,14 +30,14 @@ const ARTICLE_DATA = {
 
 /** Every HTML page of the backend: the visitor's page and three articles. */
 export async function ringPageRoutes(
-  app: FastifyInstance,
+  server: FastifyInstance,
   { ringService, pageAssets }: RingPageOptions,
 ) {
   const sendPage = createPageSender(pageAssets);
 
-  app.get('/', (_request, reply) => sendPage(reply, 'home', ARTICLE_DATA));
-  app.get('/privacy', (_request, reply) => sendPage(reply, 'privacy', ARTICLE_DATA));
-  app.get('/terms', (_request, reply) => sendPage(reply, 'terms', ARTICLE_DATA));
+  server.get('/', (_request, reply) => sendPage(reply, 'home', ARTICLE_DATA));
+  server.get('/privacy', (_request, reply) => sendPage(reply, 'privacy', ARTICLE_DATA));
+  server.get('/terms', (_request, reply) => sendPage(reply, 'terms', ARTICLE_DATA));
 
-  await app.register(visitorRoutes, { ringService, sendPage });
+  await server.register(visitorRoutes, { ringService, sendPage });
 }

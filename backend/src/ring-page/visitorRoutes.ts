@@ -33,7 +33,7 @@ function redirectToResult(request: PageRequest, reply: FastifyReply, query: URLS
 }
 
 export async function visitorRoutes(
-  app: FastifyInstance,
+  server: FastifyInstance,
   { ringService, sendPage }: VisitorRouteOptions,
 ) {
   function sendVisitorPage(reply: FastifyReply, state: VisitorPageState) {
@@ -69,7 +69,7 @@ export async function visitorRoutes(
     }
   }
 
-  app.setErrorHandler((error, request, reply) => {
+  server.setErrorHandler((error, request, reply) => {
     const { code } = prepareErrorReply(error, reply);
     if (code === 'not_active') return sendVisitorPage(reply, { view: 'inactive' });
 
@@ -85,14 +85,14 @@ export async function visitorRoutes(
     });
   });
 
-  await app.register(formBody);
+  await server.register(formBody);
 
   for (const url of ['/r/:token', '/r/:token/']) {
-    app.get(url, showPage);
-    app.post(url, FORM_ROUTE_OPTIONS, submitForm);
+    server.get(url, showPage);
+    server.post(url, FORM_ROUTE_OPTIONS, submitForm);
   }
   for (const url of ['/r', '/r/*']) {
-    app.get(url, () => {
+    server.get(url, () => {
       throw new ApiError('not_active');
     });
   }

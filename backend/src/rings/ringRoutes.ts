@@ -21,7 +21,7 @@ export const ringRoutes: FastifyPluginAsyncZod<{ ringService: RingService }> = a
   const uploadBudget = createUploadBudget();
 
   async function ringWithUpload(request: FastifyRequest, key: RingKey) {
-    // Only a dot that accepts photos may use the budget that all doors share.
+    // Only a dot that accepts photos may use the budget that all dots share.
     const acceptsPhotos = await ringService.acceptsPhotos(key.token);
     const reservation = acceptsPhotos ? uploadBudget.createReservation() : null;
     try {

@@ -29,7 +29,7 @@ export function createSubscriptionService({
     const subscriptionId = getSubscriptionId(transaction);
     return store.withSubscriptionLock(subscriptionId, async ({ subscriptions }) => {
       const ownerIds = await subscriptions.listOwnerIds(subscriptionId);
-      // Storing a notification that concerns no owner would bring back erased data.
+      // Storing a notification that concerns no owner would restore erased data.
       if (senderId === null && ownerIds.length === 0) return [];
 
       const isNewOwner = senderId !== null && !ownerIds.includes(senderId);

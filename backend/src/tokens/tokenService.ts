@@ -105,7 +105,7 @@ export function createTokenService({ store, clock }: { store: Store; clock: Cloc
           assertBelowDotLimit(owner, dots.filter((dot) => dot.active).length);
         }
 
-        // Once the owner has chosen a status, an upgrade leaves it alone.
+        // Once the owner has chosen a status, an upgrade does not change it.
         const pausedByDowngrade = record.pausedByDowngrade && request.active === undefined;
         const changes = { ...request, pausedByDowngrade };
         await tokens.update(token, changes);

@@ -23,7 +23,7 @@ async function readOwnerSnapshot(container: AppContainer): Promise<CloudSnapshot
     session.verifyOwner();
     return null;
   } catch {
-    // The tokens alone keep every door usable.
+    // The tokens alone keep every dot usable.
     return null;
   }
 }

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-/** Stands between a backend and PostgreSQL, so that a test can cut the database off. */
+/** A TCP proxy between a backend and PostgreSQL, with which a test simulates an outage. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
