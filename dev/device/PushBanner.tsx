@@ -29,7 +29,7 @@ export function PushBanner({ notificationService }: Pick<FakeServices, 'notifica
 
   function sendResponse(reply: Reply | null) {
     setPush(null);
-    if (eventId && dotId) notificationService.respond({ eventId, dotId }, reply);
+    if (eventId && dotId) notificationService.respondToNotification({ eventId, dotId }, reply);
   }
 
   return (

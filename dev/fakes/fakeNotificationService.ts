@@ -95,7 +95,7 @@ export function createFakeNotificationService() {
   }
 
   /** Taps a ring's notification or a reply action. With no subscriber, this is a cold start. */
-  function respond({ eventId, dotId }: RingPushData, reply: Reply | null = null) {
+  function respondToNotification({ eventId, dotId }: RingPushData, reply: Reply | null = null) {
     state.setState(({ notifications }) => ({
       notifications: notifications.filter((push) => push.eventId !== eventId),
     }));
@@ -108,7 +108,7 @@ export function createFakeNotificationService() {
     state,
     faults,
     deliverPush,
-    respond,
+    respondToNotification,
     subscribeToBanners: foregroundPushes.subscribe,
     getBadgeCount: () => state.getState().badgeCount,
     getDeviceToken: () => state.getState().deviceToken,

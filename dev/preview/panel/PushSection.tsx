@@ -31,7 +31,9 @@ export function PushSection({ services: { notificationService }, backend }: Sect
             {isMuted && ', silent'}
           </small>
           {eventId && dotId && (
-            <button onClick={() => notificationService.respond({ eventId, dotId })}>Tap</button>
+            <button onClick={() => notificationService.respondToNotification({ eventId, dotId })}>
+              Tap
+            </button>
           )}
         </div>
       ))}

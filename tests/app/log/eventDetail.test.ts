@@ -13,7 +13,7 @@ const PARCEL_DOT = { name: 'Front', events: [{ note: 'Parcel' }] };
 async function setUpNotificationTap() {
   const app = await setUpOwner({ dots: [PARCEL_DOT] });
   const [{ id: eventId, dotId }] = app.events;
-  app.services.notificationService.respond({ eventId, dotId });
+  app.services.notificationService.respondToNotification({ eventId, dotId });
   return app;
 }
 

@@ -74,7 +74,7 @@ describe('Erase all my data', () => {
     await pressButton(/^Erase all my data/);
     const [{ id: eventId, dotId }] = events;
 
-    act(() => services.notificationService.respond({ eventId, dotId }));
+    act(() => services.notificationService.respondToNotification({ eventId, dotId }));
 
     expect(await screen.findByText('Parcel')).toBeOnTheScreen();
     expect(screen.queryAllByText('Erase all your data?')).toHaveLength(0);

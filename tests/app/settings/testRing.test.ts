@@ -49,7 +49,7 @@ test("tapping the test ring's notification closes the sheet for good", async () 
   await pressButton('Ring');
   const [{ eventId, dotId }] = await app.backend.listPushes();
 
-  act(() => app.services.notificationService.respond({ eventId, dotId }));
+  act(() => app.services.notificationService.respondToNotification({ eventId, dotId }));
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();

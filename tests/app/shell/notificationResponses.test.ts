@@ -12,24 +12,27 @@ async function ringTerminatedApp() {
   const app = await launchOwnerApp({ dots: [{ name: 'Front' }] });
   app.terminate();
   const { eventId } = await app.backend.ring(app.tokens[0].token, { note: 'Parcel' });
-  const respond = (reply = null) =>
-    app.services.notificationService.respond({ eventId, dotId: app.tokens[0].dotId }, reply);
-  return { app, eventId, respond };
+  const respondToNotification = (reply = null) =>
+    app.services.notificationService.respondToNotification(
+      { eventId, dotId: app.tokens[0].dotId },
+      reply,
+    );
+  return { app, eventId, respondToNotification };
 }
 
 test('a tap in the running app opens the ring', async () => {
-  const { app, respond } = await ringTerminatedApp();
+  const { app, respondToNotification } = await ringTerminatedApp();
   await app.launch();
 
-  act(() => respond());
+  act(() => respondToNotification());
   await waitForIdle();
 
   expect(await screen.findByRole('button', { name: 'Mark read' })).toBeOnTheScreen();
 });
 
 test('a tap from a cold start opens a ring that is not cached yet', async () => {
-  const { app, respond } = await ringTerminatedApp();
-  respond();
+  const { app, respondToNotification } = await ringTerminatedApp();
+  respondToNotification();
 
   await app.launch();
 
@@ -37,8 +40,8 @@ test('a tap from a cold start opens a ring that is not cached yet', async () => 
 });
 
 test('Back from a ring opened by a cold start leads to Dots', async () => {
-  const { app, respond } = await ringTerminatedApp();
-  respond();
+  const { app, respondToNotification } = await ringTerminatedApp();
+  respondToNotification();
   await app.launch();
 
   await pressButton('Back');
@@ -47,9 +50,9 @@ test('Back from a ring opened by a cold start leads to Dots', async () => {
 });
 
 test('a tap on a deleted ring says that it is no longer available', async () => {
-  const { app, eventId, respond } = await ringTerminatedApp();
+  const { app, eventId, respondToNotification } = await ringTerminatedApp();
   await sendOwnerRequest(app, 'DELETE', `/events/${eventId}`);
-  respond();
+  respondToNotification();
 
   await app.launch();
 
@@ -57,22 +60,22 @@ test('a tap on a deleted ring says that it is no longer available', async () => 
 });
 
 test('a tap on a second, uncached ring shows it as loading, not as unavailable', async () => {
-  const { app, respond } = await ringTerminatedApp();
-  respond();
+  const { app, respondToNotification } = await ringTerminatedApp();
+  respondToNotification();
   await app.launch();
   await app.backend.addFault({ mode: 'hanging', path: '/events' });
   await app.advanceClock(MIN_RING_INTERVAL_MS);
   const [{ token, dotId }] = app.tokens;
   const { eventId } = await app.backend.ring(token);
 
-  act(() => app.services.notificationService.respond({ eventId, dotId }));
+  act(() => app.services.notificationService.respondToNotification({ eventId, dotId }));
 
   expect(await screen.findByLabelText('Loading ring')).toBeOnTheScreen();
 });
 
 test('a reply action from a cold start sends the reply', async () => {
-  const { app, respond } = await ringTerminatedApp();
-  respond('on_my_way');
+  const { app, respondToNotification } = await ringTerminatedApp();
+  respondToNotification('on_my_way');
 
   await app.launch();
 
@@ -82,9 +85,9 @@ test('a reply action from a cold start sends the reply', async () => {
 });
 
 test('a reply action whose first request fails is sent again', async () => {
-  const { app, respond } = await ringTerminatedApp();
+  const { app, respondToNotification } = await ringTerminatedApp();
   await app.backend.addFault({ mode: 'unreachable', path: '/reply', count: 1 });
-  respond('on_my_way');
+  respondToNotification('on_my_way');
 
   await app.launch();
 
@@ -92,9 +95,9 @@ test('a reply action whose first request fails is sent again', async () => {
 });
 
 test('a reply action without a network says that the reply was not sent', async () => {
-  const { app, respond } = await ringTerminatedApp();
+  const { app, respondToNotification } = await ringTerminatedApp();
   await app.goOffline();
-  respond('on_my_way');
+  respondToNotification('on_my_way');
 
   await app.launch();
 
@@ -102,9 +105,9 @@ test('a reply action without a network says that the reply was not sent', async 
 });
 
 test('a reply action after the reply window says that it is too late', async () => {
-  const { app, respond } = await ringTerminatedApp();
+  const { app, respondToNotification } = await ringTerminatedApp();
   await app.advanceClock(REPLY_WINDOW_MS);
-  respond('on_my_way');
+  respondToNotification('on_my_way');
 
   await app.launch();
 
