@@ -8,10 +8,10 @@ import { convertTokenToDot, type Dot, type DotInput } from '../domain/dots';
 import { ApiError } from '../services/api/apiError';
 import type { OwnerApi } from '../services/api/ownerApi';
 import { removeCachedDot, saveCachedDot } from '../services/sync/dotCacheAccess';
+import { removeCachedEvents } from '../services/sync/eventCacheAccess';
 import { restartQueries } from '../services/sync/queryClient';
 import { DOTS_QUERY_KEY, SUBSCRIPTION_QUERY_KEY } from '../services/sync/queryKeys';
 import { useAppContainer } from './useAppContainer';
-import { removeCachedEvents } from './useEventMutations';
 import { useSubscription } from './useSubscription';
 
 type DotFields = Pick<Dot, keyof DotInput>;

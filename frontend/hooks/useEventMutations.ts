@@ -1,30 +1,10 @@
 import type { Reply } from '@dingdot/contract/replies';
-import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import {
-  applyEventChanges,
-  queueReadRequest,
-  type CachedEvent,
-  type EventCache,
-} from '../domain/events';
+import { applyEventChanges, queueReadRequest } from '../domain/events';
 import { getFailureKind } from '../services/api/apiError';
-import { updateQueryData } from '../services/sync/queryClient';
-import { EVENTS_QUERY_KEY } from '../services/sync/queryKeys';
+import { removeCachedEvents, updateEventCache } from '../services/sync/eventCacheAccess';
 import { useAppContainer } from './useAppContainer';
-
-function updateEventCache(queryClient: QueryClient, update: (cache: EventCache) => EventCache) {
-  updateQueryData<EventCache>(queryClient, EVENTS_QUERY_KEY, (cache) => cache && update(cache));
-}
-
-export function removeCachedEvents(
-  queryClient: QueryClient,
-  isDeleted: (event: CachedEvent) => boolean,
-): void {
-  updateEventCache(queryClient, (cache) => ({
-    ...cache,
-    events: cache.events.filter((event) => !isDeleted(event)),
-  }));
-}
 
 /** Works offline: the next sync that succeeds sends the request. */
 export function useMarkRead() {
