@@ -1,37 +1,20 @@
-import { ApiError } from '@dingdot/backend/core/apiError';
-import { createAppStoreVerifier } from '@dingdot/backend/subscriptions/appStoreVerifier';
-import { DAY_MS } from '@dingdot/contract/time';
-import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import type { ChainOverrides } from '../../support/appStoreChain';
-import { createAppStoreSigner } from '../../support/appStoreSigner';
 import { generateKeyPair } from '../../support/certificates';
+import {
+  createFixture,
+  expectRefusal,
+  NOW,
+  signer,
+  TOMORROW,
+  untrustedSigner,
+  verifier,
+  verifyPurchase,
+  YESTERDAY,
+} from './appStoreFixtures';
 
-const NOW = new Date('2024-03-01T12:00:00Z');
-const YESTERDAY = new Date(NOW.getTime() - DAY_MS);
-const TOMORROW = new Date(NOW.getTime() + DAY_MS);
-
-async function createFixture(chain?: ChainOverrides) {
-  const signer = await createAppStoreSigner({ clock: { now: () => NOW }, chain });
-  const verifier = createAppStoreVerifier({ ...signer, bundleId: 'app.dingdot' });
-  return { signer, verifier };
-}
-
-const { signer, verifier } = await createFixture();
-const { signer: untrustedSigner } = await createFixture();
 const { privateKey: unrelatedKey } = await generateKeyPair('P-384');
-
-function verifyPurchase(signedTransaction: string, signedRenewalInfo?: string) {
-  return verifier.verifyPurchase({ signedTransaction, signedRenewalInfo });
-}
-
-async function expectRefusal(verification: Promise<unknown>) {
-  await expect(verification).rejects.toMatchObject({
-    name: 'ApiError',
-    code: 'invalid_transaction',
-  });
-}
 
 describe('transactions', () => {
   test('a valid transaction gives its fields', async () => {
@@ -166,103 +149,5 @@ describe('renewal info', () => {
     ['an untrusted signer', untrustedSigner.signRenewalInfo()],
   ])('renewal info from %s is refused', async (_name, renewalInfo) => {
     await expectRefusal(verifyPurchase(signer.signTransaction(), renewalInfo));
-  });
-});
-
-describe('notifications', () => {
-  const signedTransactionInfo = signer.signTransaction();
-
-  test('a notification gives its transaction and renewal info', async () => {
-    const signedRenewalInfo = signer.signRenewalInfo({
-      gracePeriodExpiresDate: TOMORROW.getTime(),
-    });
-    const data = { signedTransactionInfo, signedRenewalInfo };
-
-    const result = await verifier.verifyNotification(
-      signer.signNotification('DID_FAIL_TO_RENEW', data),
-    );
-
-    expect(result).toMatchObject({ purchasedAt: NOW, renewal: { gracePeriodExpiresAt: TOMORROW } });
-  });
-
-  test.each([
-    ['TEST', {}],
-    ['RENEWAL_EXTENSION', null],
-  ])('%s without a transaction gives null', async (type, data) => {
-    expect(await verifier.verifyNotification(signer.signNotification(type, data))).toBeNull();
-  });
-
-  test('a notification about another product gives null', async () => {
-    const tip = signer.signTransaction({ productId: 'app.dingdot.tip', expiresDate: undefined });
-    const notification = signer.signNotification('ONE_TIME_CHARGE', { signedTransactionInfo: tip });
-
-    expect(await verifier.verifyNotification(notification)).toBeNull();
-  });
-
-  test('a notification from an untrusted signer is refused', async () => {
-    const notification = untrustedSigner.signNotification('DID_RENEW', { signedTransactionInfo });
-
-    await expectRefusal(verifier.verifyNotification(notification));
-  });
-
-  test.each([
-    ['another app', { signedTransactionInfo, bundleId: 'com.example.other' }],
-    ['another environment than its transaction', { signedTransactionInfo, environment: 'Sandbox' }],
-    ['an untrusted transaction', { signedTransactionInfo: untrustedSigner.signTransaction() }],
-  ])('a notification with %s is refused', async (_name, data) => {
-    await expectRefusal(verifier.verifyNotification(signer.signNotification('DID_RENEW', data)));
-  });
-
-  test('a transaction in place of a notification is refused', async () => {
-    await expectRefusal(verifier.verifyNotification(signedTransactionInfo));
-  });
-});
-
-describe('properties', { timeout: 120_000 }, () => {
-  const PARAMETERS = { seed: 20_240_301, numRuns: 200 };
-  const validJws = signer.signTransaction();
-
-  function createFieldsArbitrary(...names: string[]) {
-    return fc.dictionary(fc.constantFrom(...names), fc.jsonValue(), { minKeys: 1 });
-  }
-
-  test('changing any character of the header or payload causes a refusal', async () => {
-    const indexArbitrary = fc.nat(validJws.lastIndexOf('.') - 1);
-    const property = fc.asyncProperty(indexArbitrary, async (index) => {
-      const character = validJws[index] === 'A' ? 'B' : 'A';
-      const jws = validJws.slice(0, index) + character + validJws.slice(index + 1);
-      await expectRefusal(verifyPurchase(jws));
-    });
-
-    await fc.assert(property, PARAMETERS);
-  });
-
-  test('any input gives a result or invalid_transaction', async () => {
-    const jwsArbitrary = fc.oneof(
-      fc.string({ unit: 'binary' }),
-      createFieldsArbitrary('alg', 'x5c', 'crit', 'b64').map((header) =>
-        signer.signTransaction({}, header),
-      ),
-      createFieldsArbitrary('signedDate', 'expiresDate', 'revocationDate', 'productId').map(
-        (fields) => signer.signTransaction(fields),
-      ),
-      createFieldsArbitrary('bundleId', 'signedTransactionInfo', 'signedRenewalInfo').map((data) =>
-        signer.signNotification('DID_RENEW', data),
-      ),
-    );
-    const property = fc.asyncProperty(jwsArbitrary, async (jws) => {
-      const results = await Promise.allSettled([
-        verifyPurchase(jws),
-        verifyPurchase(validJws, jws),
-        verifier.verifyNotification(jws),
-      ]);
-      return results.every(
-        (result) =>
-          result.status === 'fulfilled' ||
-          (result.reason instanceof ApiError && result.reason.code === 'invalid_transaction'),
-      );
-    });
-
-    await fc.assert(property, PARAMETERS);
   });
 });
