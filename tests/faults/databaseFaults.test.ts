@@ -5,9 +5,13 @@ import { expect, onTestFinished } from 'vitest';
 
 import { createTestDatabase, queryServer } from '../support/database';
 import { createJpeg } from '../support/images';
+import { createRingForm } from '../support/ringForm';
 import { seedDoors } from '../support/seedDoors';
 import { test } from './support/fixtures';
 import { expectAllRingsDelivered, postRing, runLoadWithFault } from './support/ringLoad';
+
+/** Longer than the interval of the push retry job, so that the job fails too. */
+const OUTAGE_DURATION_MS = 2_000;
 
 test('connections that the server terminates lose no acknowledged ring', async ({ cluster }) => {
   const load = await runLoadWithFault(cluster, async () => {
@@ -28,7 +32,7 @@ test('an outage under load gives 503, and both processes recover without a resta
 }) => {
   const load = await runLoadWithFault(cluster, async () => {
     databaseProxy.setAvailable(false);
-    await sleep(2_000);
+    await sleep(OUTAGE_DURATION_MS);
     databaseProxy.setAvailable(true);
   });
 
@@ -65,8 +69,7 @@ test('a dump restored into an empty database serves the same URLs, log and photo
 }) => {
   const backend = await startBackend();
   const [door] = await seedDoors(database, 1, 'premium');
-  const form = new FormData();
-  form.append('photo', new Blob([await createJpeg()]), 'photo.jpg');
+  const form = createRingForm({ photo: await createJpeg() });
   const { eventId } = await (await postRing(backend, door, form)).json();
   const paths = [`/ring/${door.token}`, '/tokens', '/events', `/events/${eventId}/photo`];
   const readPaths = ({ url }) =>

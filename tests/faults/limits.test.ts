@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { expect, onTestFinished } from 'vitest';
 
 import { createJpeg, createNoiseJpeg } from '../support/images';
+import { createRingForm } from '../support/ringForm';
 import { seedDoors } from '../support/seedDoors';
 import { test as baseTest } from './support/fixtures';
 import { postRing } from './support/ringLoad';
@@ -33,12 +34,6 @@ async function startUpload(backend, door, lengthHeader: string, bodyStart = PHOT
       `Content-Type: multipart/form-data; boundary=b\r\n\r\n${bodyStart}`,
   );
   return socket;
-}
-
-function createPhotoForm(photo: Buffer) {
-  const form = new FormData();
-  form.append('photo', new Blob([photo]), 'photo.jpg');
-  return form;
 }
 
 test('an upload that declares more than 4 MB is refused before its body arrives', async ({
@@ -97,7 +92,7 @@ test('stalled uploads to an unknown token leave the upload buffer to real doors'
   }
   const photo = Buffer.concat([await createJpeg()], 2_000_000);
 
-  const response = await postRing(backend, doors[0], createPhotoForm(photo));
+  const response = await postRing(backend, doors[0], createRingForm({ photo }));
 
   expect(await response.json()).toMatchObject({ photoAccepted: true });
 });
@@ -113,7 +108,7 @@ test('abandoned uploads release their share of the upload buffer', async ({
   }
   const photo = Buffer.concat([await createJpeg()], 2_000_000);
 
-  const response = await postRing(backend, otherDoor, createPhotoForm(photo));
+  const response = await postRing(backend, otherDoor, createRingForm({ photo }));
 
   expect(await response.json()).toMatchObject({ photoAccepted: true });
 });
@@ -122,7 +117,7 @@ test('100 concurrent rings with large photos all go through', async ({ backend, 
   const photo = await createNoiseJpeg(1_400);
 
   const responses = await Promise.all(
-    doors.map((door) => postRing(backend, door, createPhotoForm(photo))),
+    doors.map((door) => postRing(backend, door, createRingForm({ photo }))),
   );
 
   expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([201]));
@@ -134,7 +129,7 @@ test('a photo over the pixel limit is dropped and the ring goes through', async 
 }) => {
   const photo = await createJpeg(8_000, 8_000, { quality: 10 });
 
-  const response = await postRing(backend, doors[0], createPhotoForm(photo));
+  const response = await postRing(backend, doors[0], createRingForm({ photo }));
 
   expect(await response.json()).toMatchObject({
     eventId: expect.any(String),

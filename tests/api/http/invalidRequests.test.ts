@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 
+import { createRingForm } from '../../support/ringForm';
 import { test } from '../support/fixtures';
-import { createRingForm } from '../support/testBackend';
 
 const JSON_TYPE = { 'content-type': 'application/json' };
 const MULTIPART_TYPE = { 'content-type': 'multipart/form-data; boundary=b' };

@@ -5,7 +5,8 @@ import { RING_SOUND_FILE } from '@dingdot/contract/push';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 
-import { REPOSITORY_ROOT, runFrontendCommand } from './runCommand';
+import { REPOSITORY_DIRECTORY } from '../../support/backendBuild';
+import { runFrontendCommand } from './runCommand';
 
 async function introspectConfig(variables = {}) {
   const command = ['npx', 'expo', 'config', '--type', 'introspect', '--json'];
@@ -53,14 +54,14 @@ test('over-the-air updates are off', () => {
 
 test('the bundled sound is a WAV file with the name that the push payload uses', async () => {
   const [, { sounds }] = config.plugins.find(([name]) => name === 'expo-notifications');
-  const sound = await readFile(resolve(REPOSITORY_ROOT, 'frontend', sounds[0]));
+  const sound = await readFile(resolve(REPOSITORY_DIRECTORY, 'frontend', sounds[0]));
 
   expect(basename(sounds[0])).toBe(RING_SOUND_FILE);
   expect(sound.toString('ascii', 8, 12)).toBe('WAVE');
 });
 
 test('the icon is 1024 px and opaque', async () => {
-  const icon = sharp(resolve(REPOSITORY_ROOT, 'frontend', config.ios.icon.light));
+  const icon = sharp(resolve(REPOSITORY_DIRECTORY, 'frontend', config.ios.icon.light));
 
   expect(await icon.metadata()).toMatchObject({ width: 1024, height: 1024, hasAlpha: false });
 });

@@ -2,12 +2,12 @@ import { execFile } from 'node:child_process';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-export const REPOSITORY_ROOT = resolve(import.meta.dirname, '../../..');
+import { REPOSITORY_DIRECTORY } from '../../support/backendBuild';
 
 /** Runs `command` in frontend/ without the developer's .env file, and resolves with its stdout. */
 export async function runFrontendCommand([command, ...args]: string[], variables = {}) {
   const { stdout } = await promisify(execFile)(command, args, {
-    cwd: resolve(REPOSITORY_ROOT, 'frontend'),
+    cwd: resolve(REPOSITORY_DIRECTORY, 'frontend'),
     env: {
       PATH: process.env.PATH,
       HOME: process.env.HOME,

@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
 
 import { createJpeg } from '../../support/images';
+import { createRingForm } from '../../support/ringForm';
 import { test as baseTest } from '../support/fixtures';
-import { createRingForm } from '../support/testBackend';
 
 const test = baseTest.extend({
   eventId: async ({ backend, photoDot }, use) =>

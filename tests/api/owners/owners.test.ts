@@ -1,8 +1,8 @@
 import { describe, expect } from 'vitest';
 
 import { createJpeg } from '../../support/images';
+import { createRingForm } from '../../support/ringForm';
 import { test } from '../support/fixtures';
-import { createRingForm } from '../support/testBackend';
 
 const DEVICE = { deviceToken: 'ab12', environment: 'production' };
 

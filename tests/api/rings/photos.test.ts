@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { expect } from 'vitest';
 
 import { createJpeg } from '../../support/images';
+import { createRingForm } from '../../support/ringForm';
 import { test } from '../support/fixtures';
-import { createRingForm } from '../support/testBackend';
 
 const RING_WITHOUT_PHOTO = { status: 201, body: { noteAccepted: true, photoAccepted: false } };
 

@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 
+import { createRingForm } from '../../support/ringForm';
 import { test } from '../support/fixtures';
-import { createRingForm } from '../support/testBackend';
 
 describe('an active dot', () => {
   test('shows visitors its label and flags, and nothing about the owner', async ({

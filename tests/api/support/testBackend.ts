@@ -7,18 +7,11 @@ import { createPushOutbox } from '@dingdot/backend/push/pushOutbox';
 import { compilePageAssets } from '@dingdot/backend/ring-page/compileAssets';
 import { createAppStoreVerifier } from '@dingdot/backend/subscriptions/appStoreVerifier';
 import { MINUTE_MS } from '@dingdot/contract/time';
+import { createFakeClock } from '@dingdot/dev/fakes/fakeClock';
 
 import { createAppStoreSigner } from '../../support/appStoreSigner';
 
 const pageAssets = await compilePageAssets();
-
-function createClock() {
-  let nowMs = Date.parse('2027-01-11T12:00:00Z');
-  return {
-    now: () => new Date(nowMs),
-    advance: (durationMs: number) => void (nowMs += durationMs),
-  };
-}
 
 /** Records each attempt. `queuedResults` scripts the next attempts; an Error makes one reject. */
 function createRecordingPushSender() {
@@ -38,7 +31,8 @@ function createRecordingPushSender() {
 
 /** The real app on `store`, with a settable clock and a client for each kind of user. */
 export async function startTestBackend(store, config = {}) {
-  const clock = createClock();
+  const clock = createFakeClock();
+  clock.setTime('2027-01-11T12:00:00Z');
   const pushSender = createRecordingPushSender();
   const appStore = await createAppStoreSigner({ clock });
   const logLines: string[] = [];
@@ -127,11 +121,4 @@ export async function startTestBackend(store, config = {}) {
     purgeEvents: () => purgeExpiredEvents(dependencies),
     retryPushes: () => createPushOutbox(dependencies).retryDuePushes(),
   };
-}
-
-export function createRingForm({ note, photo }: { note?: string; photo?: Buffer }) {
-  const form = new FormData();
-  if (photo) form.append('photo', new Blob([photo], { type: 'image/jpeg' }), 'photo.jpg');
-  if (note !== undefined) form.append('note', note);
-  return form;
 }

@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
 
 import { createJpeg } from '../../support/images';
+import { createRingForm } from '../../support/ringForm';
 import { test } from '../support/fixtures';
-import { createRingForm } from '../support/testBackend';
 
 test('the events of every token version become tombstones', async ({
   backend,
