@@ -1,7 +1,6 @@
+import { createControlClient, type ControlClient } from '@dingdot/dev/backend/controlClient';
+import { startDevBackend, type DevBackend } from '@dingdot/dev/backend/devBackend';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-
-import { createControlClient, type ControlClient } from './controlClient';
-import { startDevBackend, type DevBackend } from './devBackend';
 
 let backend: DevBackend;
 let control: ControlClient;

@@ -1,12 +1,11 @@
 import { gunzipSync } from 'node:zlib';
 
+import { ApiError, RateLimitError } from '@dingdot/backend/core/apiError';
+import { createHttpServer } from '@dingdot/backend/core/httpServer';
+import { createLogger } from '@dingdot/backend/core/logger';
+import { compilePageAssets } from '@dingdot/backend/ring-page/compileAssets';
+import { ringPageRoutes } from '@dingdot/backend/ring-page/routes';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-
-import { ApiError, RateLimitError } from '../core/apiError';
-import { createHttpServer } from '../core/httpServer';
-import { createLogger } from '../core/logger';
-import { compilePageAssets } from './compileAssets';
-import { ringPageRoutes } from './routes';
 
 const pageAssets = await compilePageAssets();
 const DOORBELL = { label: 'Front', notesAllowed: true, photosAllowed: true, state: 'active' };
