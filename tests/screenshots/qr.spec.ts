@@ -3,9 +3,8 @@ import path from 'node:path';
 
 import { exportPng, LONGEST_NAME, openDoorSign, openQrScreen } from '../e2e/export/exportHelpers';
 import { test } from './support/appFixtures';
-import { SMALL_SCREEN } from './support/captureScreen';
+import { OUTPUT_DIRECTORY, SMALL_SCREEN } from './support/captureScreen';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const NAMES_BY_SUFFIX = { '': 'Front door', '-long': LONGEST_NAME };
 
 /** Exports look the same in dark and light, so each is saved once. */

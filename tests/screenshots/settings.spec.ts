@@ -1,16 +1,12 @@
 import { FREE_FRONT_DOOR, PREMIUM_DOTS } from '@dingdot/dev/scenarios/sampleDots';
-import type { Page } from '@playwright/test';
 
+import { getButton } from '../e2e/support/ownerActions';
 import { LONGEST_DOT } from './dotScreens';
 import { test } from './support/appFixtures';
 import { SMALL_SCREEN } from './support/captureScreen';
 
 const FREE_SETTINGS = { path: '/settings', dots: [FREE_FRONT_DOOR] };
 const PREMIUM_SETTINGS = { path: '/settings', tier: 'premium', dots: PREMIUM_DOTS } as const;
-
-async function clickButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 test('free', async ({ app, page, capture }) => {
   await app.open(FREE_SETTINGS);
@@ -27,7 +23,7 @@ test('Premium', async ({ app, page, capture }) => {
 test('expiring', async ({ app, page, capture }) => {
   await app.open(PREMIUM_SETTINGS);
   await app.withFakes(({ billing }) => billing.account.cancelRenewal());
-  await clickButton(page, 'Manage subscription');
+  await getButton(page, 'Manage subscription').click();
   await page.getByText('Expiring').waitFor();
   await capture('settings-expiring');
 });
@@ -61,19 +57,19 @@ test('offline', async ({ app, page, capture }) => {
 
 test('appearance', async ({ app, page, capture }) => {
   await app.open(FREE_SETTINGS);
-  await clickButton(page, /^Appearance/);
+  await getButton(page, /^Appearance/).click();
   await page.getByRole('radio', { name: 'Light' }).waitFor();
   await capture('settings-appearance');
 });
 
 test('test ring picker, with a photo, sent', async ({ app, page, capture }) => {
   await app.open(PREMIUM_SETTINGS);
-  await clickButton(page, 'Send test ring');
+  await getButton(page, 'Send test ring').click();
   await capture('settings-test-ring-picker');
-  await clickButton(page, /^Add photo/);
+  await getButton(page, /^Add photo/).click();
   await page.getByText('Photo attached').waitFor();
   await capture('settings-test-ring-photo');
-  await clickButton(page, 'Ring');
+  await getButton(page, 'Ring').click();
   await page.getByText('Test ring sent').waitFor();
   await capture('settings-test-ring-sent');
 });
@@ -81,15 +77,15 @@ test('test ring picker, with a photo, sent', async ({ app, page, capture }) => {
 test('test ring rate limited', async ({ app, page, backend, capture }) => {
   await backend.addFault({ mode: 'failing', path: '/ring/', error: 'rate_limited' });
   await app.open(FREE_SETTINGS);
-  await clickButton(page, 'Send test ring');
-  await clickButton(page, 'Ring');
+  await getButton(page, 'Send test ring').click();
+  await getButton(page, 'Ring').click();
   await page.getByText('Please wait a moment').waitFor();
   await capture('settings-test-ring-rate-limited');
 });
 
 test('test ring without a dot', async ({ app, page, capture }) => {
   await app.open({ path: '/settings' });
-  await clickButton(page, 'Send test ring');
+  await getButton(page, 'Send test ring').click();
   await page.getByText('No door to ring').waitFor();
   await capture('settings-test-ring-no-dot');
 });
@@ -101,7 +97,7 @@ test('quiet hours off, on, editing, equal times', async ({ app, page, capture })
   await page.getByText('Silence rings').click();
   await page.getByRole('button', { name: /^Starts/, disabled: false }).waitFor();
   await capture('quiet-hours-on');
-  await clickButton(page, /^Starts/);
+  await getButton(page, /^Starts/).click();
   await capture('quiet-hours-editing');
   await page.getByRole('listbox', { name: 'Hour' }).getByRole('option', { name: '7' }).click();
   await page.getByRole('option', { name: 'AM' }).click();
@@ -113,7 +109,7 @@ test('privacy, erase confirmation', async ({ app, page, capture }) => {
   await app.open({ ...FREE_SETTINGS, path: '/privacy' });
   await page.getByText('as a CSV file').waitFor();
   await capture('privacy');
-  await clickButton(page, /^Erase all my data/);
+  await getButton(page, /^Erase all my data/).click();
   await capture('privacy-erase');
 });
 
@@ -124,20 +120,20 @@ test.describe('small screen', () => {
     await app.open({ ...PREMIUM_SETTINGS, dots: [...PREMIUM_DOTS, LONGEST_DOT] });
     await page.getByText(/^Renews/).waitFor();
     await capture('settings-small-premium');
-    await clickButton(page, 'Send test ring');
+    await getButton(page, 'Send test ring').click();
     await capture('settings-small-test-ring');
   });
 
   test('quiet hours', async ({ app, page, capture }) => {
     await app.open({ ...FREE_SETTINGS, path: '/quiet-hours' });
     await page.getByText('Silence rings').click();
-    await clickButton(page, /^Ends/);
+    await getButton(page, /^Ends/).click();
     await capture('quiet-hours-small');
   });
 
   test('erase confirmation', async ({ app, page, capture }) => {
     await app.open({ ...FREE_SETTINGS, path: '/privacy' });
-    await clickButton(page, /^Erase all my data/);
+    await getButton(page, /^Erase all my data/).click();
     await capture('privacy-small-erase');
   });
 });

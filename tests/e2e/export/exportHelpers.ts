@@ -7,7 +7,7 @@ import type { OwnerApp } from '../support/ownerApp';
 export const LONGEST_NAME = 'Warehouse and workshop, Marktplatz 1208B';
 
 /** The paper sizes in CSS pixels. */
-export const PAPER_SIZES = {
+const PAPER_SIZES = {
   A4: { width: 794, height: 1123 },
   Letter: { width: 816, height: 1056 },
 };

@@ -1,9 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from '../support/ownerActions';
+import { getButton, getPhone } from '../support/ownerActions';
 import { test } from '../support/ownerFixtures';
 
-const getPhone = (page: Page) => page.getByTitle('iPhone').contentFrame();
 const findText = (page: Page, text: string) => getPhone(page).getByText(text, { exact: true });
 const getSwitch = (page: Page, name: string) => page.getByRole('switch', { name });
 

@@ -5,7 +5,7 @@ import {
 } from '@dingdot/dev/scenarios/scenarioTitles';
 import { expect, type Page } from '@playwright/test';
 
-import { addFirstDot, completeOnboarding, getButton } from '../support/ownerActions';
+import { addFirstDot, completeOnboarding, getButton, getPhone } from '../support/ownerActions';
 import { test } from '../support/ownerFixtures';
 
 const FIRST_SCREEN_TEXTS: Record<ScenarioId, string> = {
@@ -19,8 +19,6 @@ const FIRST_SCREEN_TEXTS: Record<ScenarioId, string> = {
   offline: 'Reconnect to add or change dots',
   'large-log': 'Back yard',
 };
-
-const getPhone = (page: Page) => page.getByTitle('iPhone').contentFrame();
 
 function collectErrors(page: Page) {
   const errors: string[] = [];

@@ -6,6 +6,11 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Returns the frame that runs the app in a desktop window. */
+export function getPhone(page: Page) {
+  return page.getByTitle('iPhone').contentFrame();
+}
+
 export function getPushBanner(page: Page) {
   return page.getByRole('region', { name: 'Notification' });
 }

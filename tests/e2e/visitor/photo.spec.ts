@@ -68,7 +68,7 @@ test('a transparent PNG arrives on white', async ({ page, visitor, openDot }) =>
   expect(colors).toEqual(['white', 'white', 'white', 'white']);
 });
 
-test('an unreadable file is reported and does not cost the ring', async ({
+test('an unreadable file is reported and the ring goes through', async ({
   page,
   visitor,
   openDot,

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+export const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 
 /** Longer than the sheet and screen transitions, which run in JavaScript. */
 const TRANSITION_DURATION_MS = 450;
