@@ -11,12 +11,12 @@ import { DAY_MS } from '@dingdot/contract/time';
 import { openTestBackend } from '@dingdot/dev/backend/host/hostClient';
 import { encodeFakeTransaction } from '@dingdot/dev/fakes/fakeTransaction';
 import { createServices } from '@dingdot/frontend/services/adapters/createServices';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { Ntag21x } from '../../support/ntag21x';
 import { readTagUrl } from '../../support/ntagNdef';
 import { startAppProcess } from '../support/appProcess';
-import { completeOnboarding, pressButton } from '../support/userActions';
+import { completeOnboarding, pressButton, typeText } from '../support/userActions';
 
 let backend;
 let terminateApp: () => void;
@@ -44,11 +44,6 @@ async function approvePurchase(productId: string) {
   return 'purchased';
 }
 
-async function saveNewDot(name: string) {
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
-  await pressButton('Save');
-}
-
 beforeEach(async () => {
   backend = await openTestBackend();
   // The trailing slash is a common way to write an origin.
@@ -65,7 +60,8 @@ test('with the production services, an owner onboards, adds a dot, writes a tag 
   await completeOnboarding();
 
   await pressButton('Add a door');
-  await saveNewDot('Front');
+  await typeText('Name', 'Front');
+  await pressButton('Save');
   expect([...cloudKit.zone.values()]).toContainEqual(expect.stringContaining('"Front"'));
 
   coreNfc.tag = new Ntag21x('NTAG215');

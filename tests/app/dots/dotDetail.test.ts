@@ -2,25 +2,27 @@ import { DAY_MS, MINUTE_MS } from '@dingdot/contract/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fetchRingPage, INACTIVE_PAGE, sendOwnerRequest } from '../support/backendRequests';
+import { launchDotDetail } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { launchDotScreen } from './launchDotScreen';
 
-test('the pass card shows the token version and masks the ring URL', async () => {
-  const app = await launchDotScreen({
-    tier: 'premium',
-    dots: [{ name: 'Front', tokenVersion: 2 }],
-  });
-  const { token } = app.tokens[0];
+test('the pass card shows the token version', async () => {
+  await launchDotDetail({ tier: 'premium', dots: [{ name: 'Front', tokenVersion: 2 }] });
 
   expect(await screen.findByText('Token v2')).toBeOnTheScreen();
+});
+
+test('the pass card masks the ring URL', async () => {
+  const app = await launchDotDetail({ dots: [{ name: 'Front' }] });
+  const { token } = app.tokens[0];
+
   expect(
-    screen.getByText(`/r/${token.slice(0, 4)}••••${token.slice(-4)}`, { exact: false }),
+    await screen.findByText(`/r/${token.slice(0, 4)}••••${token.slice(-4)}`, { exact: false }),
   ).toBeOnTheScreen();
   expect(screen.queryAllByText(token, { exact: false })).toHaveLength(0);
 });
 
 test('Pause makes the ring URL inactive', async () => {
-  const { tokens } = await launchDotScreen({ dots: [{ name: 'Front' }] });
+  const { tokens } = await launchDotDetail({ dots: [{ name: 'Front' }] });
 
   await pressButton('Pause');
 
@@ -29,7 +31,7 @@ test('Pause makes the ring URL inactive', async () => {
 });
 
 test('Resume makes a paused dot active', async () => {
-  await launchDotScreen({ dots: [{ name: 'Front', status: 'paused' }] });
+  await launchDotDetail({ dots: [{ name: 'Front', status: 'paused' }] });
 
   await pressButton(/Resume/);
 
@@ -38,7 +40,7 @@ test('Resume makes a paused dot active', async () => {
 
 test('on free, Resume opens the Paywall while another dot is active', async () => {
   const dots = [{ name: 'Front', status: 'paused' as const }, { name: 'Studio' }];
-  await launchDotScreen({ tier: 'expired', dots });
+  await launchDotDetail({ tier: 'expired', dots });
 
   await pressButton(/Resume/);
 
@@ -46,7 +48,7 @@ test('on free, Resume opens the Paywall while another dot is active', async () =
 });
 
 test('a failed Pause shows the error and leaves the dot active', async () => {
-  const { backend } = await launchDotScreen({ dots: [{ name: 'Front' }] });
+  const { backend } = await launchDotDetail({ dots: [{ name: 'Front' }] });
   await backend.addFault({ mode: 'failing', method: 'PATCH' });
 
   await pressButton('Pause');
@@ -56,13 +58,13 @@ test('a failed Pause shows the error and leaves the dot active', async () => {
 });
 
 test('a dot that has never rung says so', async () => {
-  await launchDotScreen({ dots: [{ name: 'Front' }] });
+  await launchDotDetail({ dots: [{ name: 'Front' }] });
 
   expect(await screen.findByText('No rings yet')).toBeOnTheScreen();
 });
 
 test('on free, a dot with only older rings has no recent rings', async () => {
-  await launchDotScreen({ dots: [{ name: 'Front', events: [{ ageMs: 8 * DAY_MS }] }] });
+  await launchDotDetail({ dots: [{ name: 'Front', events: [{ ageMs: 8 * DAY_MS }] }] });
 
   expect(await screen.findByText('No recent rings')).toBeOnTheScreen();
 });
@@ -70,7 +72,7 @@ test('on free, a dot with only older rings has no recent rings', async () => {
 test('the three newest rings are listed', async () => {
   const events = [1, 2, 3, 4].map((age) => ({ ageMs: age * MINUTE_MS, note: `Note ${age}` }));
 
-  await launchDotScreen({ dots: [{ name: 'Front', events }] });
+  await launchDotDetail({ dots: [{ name: 'Front', events }] });
 
   const notes = await screen.findAllByText(/^Note/);
   expect(notes.map(({ props }) => props.children)).toEqual(['Note 1', 'Note 2', 'Note 3']);
@@ -81,7 +83,7 @@ test('"See all" opens the Log filtered to this dot', async () => {
     { name: 'Front', events: [{ note: 'Parcel' }] },
     { name: 'Studio', events: [{ note: 'Flowers' }] },
   ];
-  await launchDotScreen({ tier: 'premium', dots });
+  await launchDotDetail({ tier: 'premium', dots });
 
   await pressButton('See all');
 
@@ -91,7 +93,7 @@ test('"See all" opens the Log filtered to this dot', async () => {
 });
 
 test('offline, only Show QR stays enabled, and the reason is shown', async () => {
-  const app = await launchDotScreen({ tier: 'premium', dots: [{ name: 'Front' }] });
+  const app = await launchDotDetail({ tier: 'premium', dots: [{ name: 'Front' }] });
 
   await app.goOffline();
 
@@ -103,7 +105,7 @@ test('offline, only Show QR stays enabled, and the reason is shown', async () =>
 });
 
 test('a dot that another device deletes is shown as deleted', async () => {
-  const app = await launchDotScreen({ dots: [{ name: 'Front' }] });
+  const app = await launchDotDetail({ dots: [{ name: 'Front' }] });
   const { dotId } = app.tokens[0];
   const cloudAccount = app.services.cloudStore.getAccount();
   await sendOwnerRequest(app, 'DELETE', `/dots/${dotId}`);
@@ -115,7 +117,7 @@ test('a dot that another device deletes is shown as deleted', async () => {
 });
 
 test("VoiceOver's escape gesture returns to Dots", async () => {
-  await launchDotScreen({ dots: [{ name: 'Front' }] });
+  await launchDotDetail({ dots: [{ name: 'Front' }] });
 
   fireEvent(await screen.findByText('Token v1'), 'accessibilityEscape');
 

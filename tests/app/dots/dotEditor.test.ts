@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fetchRingPage, INACTIVE_PAGE, sendOwnerRequest } from '../support/backendRequests';
-import { launchOwnerApp } from '../support/testApp';
+import { fetchRingPage, INACTIVE_PAGE, listStoredEvents } from '../support/backendRequests';
+import { launchDotDetail, launchOwnerApp } from '../support/testApp';
 import { pressButton, typeText } from '../support/userActions';
-import { launchDotScreen } from './launchDotScreen';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
@@ -14,7 +13,7 @@ async function openNewDotEditor(options = {}) {
 }
 
 async function openEditor(options = {}) {
-  const app = await launchDotScreen({ dots: [{ name: 'Front' }], ...options });
+  const app = await launchDotDetail({ dots: [{ name: 'Front' }], ...options });
   await pressButton('Edit');
   return app;
 }
@@ -181,8 +180,7 @@ describe('deleting', () => {
     expect(await screen.findByText('Add your first door')).toBeOnTheScreen();
     await pressButton('Log', 'tab');
     expect(await screen.findByText('No rings yet')).toBeOnTheScreen();
-    const eventPage = await sendOwnerRequest(app, 'GET', '/events');
-    expect(eventPage.events).toMatchObject([{ deleted: true }, { deleted: true }]);
+    expect(await listStoredEvents(app)).toMatchObject([{ deleted: true }, { deleted: true }]);
     expect(await fetchRingPage(app.tokens[0].ringUrl)).toEqual(INACTIVE_PAGE);
   });
 

@@ -1,28 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { fetchRingPage, INACTIVE_PAGE } from '../support/backendRequests';
-import { waitForIdle } from '../support/requestTracker';
-import { pressButton } from '../support/userActions';
-import { launchDotScreen } from './launchDotScreen';
+import { launchDotDetail } from '../support/testApp';
+import { confirmRotation, pressButton, pressRotateInSheet } from '../support/userActions';
 
 const WARNING = 'Existing stickers and printed codes will stop working';
 const REMINDER = /^Replace the sticker and any printed code/;
 
 async function openConfirmation() {
-  const app = await launchDotScreen({ tier: 'premium', dots: [{ name: 'Front' }] });
+  const app = await launchDotDetail({ tier: 'premium', dots: [{ name: 'Front' }] });
   await pressButton(/Rotate token/);
   await screen.findByText(WARNING);
   return { ...app, getToken: async () => (await app.backend.listTokens(app.ownerToken))[0] };
-}
-
-/** The row behind the sheet has the same title, but no label. */
-function pressConfirm() {
-  fireEvent.press(screen.getByLabelText('Rotate token'));
-}
-
-async function confirmRotation() {
-  pressConfirm();
-  await waitForIdle();
 }
 
 test('Acceptance check 5: after a rotation, the old URL is inactive and the new one rings', async () => {
@@ -109,7 +98,7 @@ test('a rotation in progress cannot be cancelled', async () => {
   const { backend } = await openConfirmation();
   await backend.addFault({ mode: 'hanging', path: '/rotate' });
 
-  pressConfirm();
+  pressRotateInSheet();
 
   expect(await screen.findByRole('button', { name: 'Rotate token', busy: true })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
@@ -126,7 +115,7 @@ test('a failed rotation shows the error in the confirmation', async () => {
 });
 
 test('on free, Rotate token opens the Paywall', async () => {
-  await launchDotScreen({ dots: [{ name: 'Front' }] });
+  await launchDotDetail({ dots: [{ name: 'Front' }] });
 
   await pressButton(/Rotate token/);
 

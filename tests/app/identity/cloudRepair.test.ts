@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
-import { pressButton, typeText } from '../support/userActions';
+import { confirmRotation, pressButton, typeText } from '../support/userActions';
 import { countTexts, FRONT_DOT, readCloud } from './identityFixtures';
 
 async function createStudioDot() {
@@ -52,9 +51,7 @@ const CHANGES = [
     performChange: async () => {
       await pressButton(/Street entrance/);
       await pressButton(/^Rotate token/);
-      // The sheet's button has the name of the row that opened it.
-      fireEvent.press(screen.getAllByRole('button', { name: 'Rotate token' }).at(-1));
-      await waitForIdle();
+      await confirmRotation();
     },
     expectedRecords: [{ tokenVersion: 2 }],
   },

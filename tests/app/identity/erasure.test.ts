@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import { fetchRingPage } from '../support/backendRequests';
 import { launchOwnerApp } from '../support/testApp';
-import { pressButton } from '../support/userActions';
+import { eraseAllData, pressButton } from '../support/userActions';
 import {
   dumpDeviceStorage,
   FRONT_DOT,
@@ -16,15 +16,10 @@ const launchPhone = () => launchOwnerApp({ location: '/privacy', dots: [FRONT_DO
 
 const getCloudRecords = ({ services }) => services.cloudStore.getAccount().getRecords();
 
-async function eraseData() {
-  await pressButton('Erase all my data');
-  await pressButton('Erase everything');
-}
-
 test('an erasure leaves no owner data in iCloud or on the device', async () => {
   const phone = await launchPhone();
 
-  await eraseData();
+  await eraseAllData();
 
   expect(getCloudRecords(phone)).toEqual([]);
   expect(phone.services.secretStore.getItems()).toEqual({});
@@ -36,7 +31,7 @@ test('an erasure clears the delivered notifications, the badge and the image cac
   await phone.ring(phone.tokens[0].token);
   const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
 
-  await eraseData();
+  await eraseAllData();
 
   expect(phone.services.notificationService.getNotifications()).toEqual([]);
   expect(phone.services.notificationService.getBadgeCount()).toBe(0);
@@ -48,7 +43,7 @@ test('an erasure deletes the exported files and the picked photo', async () => {
   await pressButton(/^Export log/);
   const deletePhoto = jest.spyOn(services.photoPicker, 'deletePhoto');
 
-  await eraseData();
+  await eraseAllData();
 
   expect(services.exportService.getExports()).toEqual([]);
   expect(deletePhoto).toHaveBeenCalled();
@@ -56,7 +51,7 @@ test('an erasure deletes the exported files and the picked photo', async () => {
 
 test('onboarding after an erasure starts with no dots', async () => {
   await launchPhone();
-  await eraseData();
+  await eraseAllData();
 
   await pressButton('Get started');
 
@@ -67,7 +62,7 @@ test("the owner's other device returns to onboarding and uploads nothing", async
   const phone = await launchPhone();
   const tablet = await launchSecondDevice(phone);
   await phone.launch({ location: '/privacy' });
-  await eraseData();
+  await eraseAllData();
 
   await tablet.launch();
 
@@ -80,7 +75,7 @@ test('an unreachable iCloud stops the erasure before the backend', async () => {
   const phone = await launchPhone();
   phone.services.cloudStore.faults.fail('getAccountId');
 
-  await eraseData();
+  await eraseAllData();
 
   expect(await fetchRingPage(phone.tokens[0].ringUrl)).toMatchObject({ status: 200 });
 });
@@ -89,7 +84,7 @@ test('a backend failure stops the erasure before iCloud', async () => {
   const phone = await launchPhone();
   await phone.backend.addFault({ mode: 'failing', method: 'DELETE', error: 'internal_error' });
 
-  await eraseData();
+  await eraseAllData();
 
   expect(readCloud(phone)).toMatchObject({
     ownerToken: phone.ownerToken,
@@ -100,7 +95,7 @@ test('a backend failure stops the erasure before iCloud', async () => {
 test('an erasure whose response is lost completes at the next sync', async () => {
   const phone = await launchPhone();
   await phone.backend.addFault({ mode: 'responseLost', method: 'DELETE' });
-  await eraseData();
+  await eraseAllData();
 
   await phone.foreground();
 
@@ -111,7 +106,7 @@ test('an erasure whose response is lost completes at the next sync', async () =>
 test('an erasure that the backend refused erases nothing after a restart', async () => {
   const phone = await launchPhone();
   await phone.backend.addFault({ mode: 'failing', method: 'DELETE', error: 'internal_error' });
-  await eraseData();
+  await eraseAllData();
   await phone.backend.clearFaults();
 
   await phone.launch();
@@ -123,7 +118,7 @@ test('an erasure that the backend refused erases nothing after a restart', async
 test('a retry after an iCloud failure completes the erasure', async () => {
   const phone = await launchPhone();
   phone.services.cloudStore.faults.fail('deleteRecord');
-  await eraseData();
+  await eraseAllData();
   phone.services.cloudStore.faults.clear();
 
   await pressButton('Erase everything');
@@ -134,7 +129,7 @@ test('a retry after an iCloud failure completes the erasure', async () => {
 test('a restart after an iCloud failure completes the erasure and registers no owner', async () => {
   const phone = await launchPhone();
   phone.services.cloudStore.faults.fail('deleteRecord');
-  await eraseData();
+  await eraseAllData();
   phone.terminate();
   phone.services.cloudStore.faults.clear();
 

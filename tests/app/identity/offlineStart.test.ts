@@ -1,7 +1,7 @@
 import { DAY_MS } from '@dingdot/contract/time';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { sendOwnerRequest } from '../support/backendRequests';
+import { listStoredEvents } from '../support/backendRequests';
 import { setRequestTimeout } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
@@ -81,7 +81,7 @@ test('a read queued offline reaches the backend after a restart', async () => {
 
   await phone.goOnline();
 
-  expect((await sendOwnerRequest(phone, 'GET', '/events')).events).toMatchObject([{ read: true }]);
+  expect(await listStoredEvents(phone)).toMatchObject([{ read: true }]);
 });
 
 test('a log of several pages syncs completely', async () => {

@@ -3,15 +3,14 @@ import type { DotArrangement } from '@dingdot/dev/scenarios/arrangeOwner';
 import type { TagResult } from '@dingdot/frontend/services/ports';
 
 import { waitForIdle } from '../support/requestTracker';
-import { setUpOwner } from '../support/testApp';
+import { launchDotDetail } from '../support/testApp';
 import { pressButton } from '../support/userActions';
 
 /** Launches a Premium owner's app on Dot detail. */
 export async function openDotDetail(dot: DotArrangement = { name: 'Front' }) {
-  const app = await setUpOwner({ tier: 'premium', dots: [dot] });
+  const app = await launchDotDetail({ tier: 'premium', dots: [dot] });
   const { tagWriter } = app.services;
-  const [{ dotId, ringUrl }] = app.tokens;
-  await app.launch({ location: `/dots/${dotId}` });
+  const [{ ringUrl }] = app.tokens;
 
   return {
     ...app,

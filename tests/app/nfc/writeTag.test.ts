@@ -1,10 +1,9 @@
 import { createFakeTag } from '@dingdot/dev/fakes/fakeTag';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { sendOwnerRequest } from '../support/backendRequests';
-import { waitForIdle } from '../support/requestTracker';
-import { pressButton } from '../support/userActions';
+import { confirmRotation, pressButton } from '../support/userActions';
 import { openDotDetail, openNfcSheet } from './nfcSetup';
 
 jest.mock('expo-haptics', () => ({
@@ -152,9 +151,7 @@ test('after a rotation, the only URL sent to the tag writer is the new one', asy
   const writeUrl = jest.spyOn(app.tagWriter, 'writeUrl');
 
   await pressButton(/^Rotate token/);
-  // The sheet's button follows the row of the same name.
-  fireEvent.press(screen.getAllByRole('button', { name: 'Rotate token' }).at(-1));
-  await waitForIdle();
+  await confirmRotation();
 
   const [{ ringUrl: newRingUrl }] = await app.backend.listTokens(app.ownerToken);
   expect(newRingUrl).not.toBe(app.ringUrl);

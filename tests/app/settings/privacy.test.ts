@@ -3,15 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { dumpDeviceStorage, FRONT_DOT } from '../identity/identityFixtures';
 import { fetchRingPage, INACTIVE_PAGE } from '../support/backendRequests';
 import { launchOwnerApp } from '../support/testApp';
-import { pressButton } from '../support/userActions';
+import { eraseAllData, pressButton } from '../support/userActions';
 
 function launchPrivacy() {
   return launchOwnerApp({ location: '/privacy', tier: 'premium', dots: [FRONT_DOT] });
-}
-
-async function eraseAllData() {
-  await pressButton(/^Erase all my data/);
-  await pressButton('Erase everything');
 }
 
 test('Privacy opens from Settings and names the three storage locations', async () => {

@@ -2,7 +2,7 @@ import { MIN_RING_INTERVAL_MS } from '@dingdot/contract/limits';
 import { REPLY_WINDOW_MS } from '@dingdot/contract/replies';
 import { act, screen } from '@testing-library/react-native';
 
-import { sendOwnerRequest } from '../support/backendRequests';
+import { listStoredEvents, sendOwnerRequest } from '../support/backendRequests';
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
@@ -79,9 +79,7 @@ test('a reply action from a cold start sends the reply', async () => {
 
   await app.launch();
 
-  expect((await sendOwnerRequest(app, 'GET', '/events')).events).toMatchObject([
-    { reply: 'on_my_way' },
-  ]);
+  expect(await listStoredEvents(app)).toMatchObject([{ reply: 'on_my_way' }]);
 });
 
 test('a reply action whose first request fails is sent again', async () => {

@@ -119,3 +119,10 @@ export async function launchOwnerApp({ location, ...options }: SetupOptions & La
   await app.launch({ location });
   return app;
 }
+
+/** Like `launchOwnerApp`, on the detail screen of the first dot. */
+export async function launchDotDetail(options: SetupOptions) {
+  const app = await setUpOwner(options);
+  await app.launch({ location: `/dots/${app.tokens[0].dotId}` });
+  return app;
+}

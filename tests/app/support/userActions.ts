@@ -17,3 +17,19 @@ export async function completeOnboarding() {
   await pressButton('Get started');
   await pressButton('Continue');
 }
+
+/** Starts on the Privacy screen. */
+export async function eraseAllData() {
+  await pressButton(/^Erase all my data/);
+  await pressButton('Erase everything');
+}
+
+/** The row behind the confirmation sheet has the same title as its button, but no label. */
+export function pressRotateInSheet() {
+  fireEvent.press(screen.getByLabelText('Rotate token'));
+}
+
+export async function confirmRotation() {
+  pressRotateInSheet();
+  await waitForIdle();
+}
