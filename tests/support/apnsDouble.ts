@@ -34,11 +34,11 @@ interface ApnsRequest {
 }
 
 interface ApnsDoubleOptions {
-  bundleId?: string;
   /** Receives each request in place of `requests`, which then stays empty. */
   onRequest?: (request: ApnsRequest) => void;
 }
 
+const BUNDLE_ID = 'app.dingdot';
 const MAX_PAYLOAD_BYTES = 4_096;
 const AUTHENTICATED_STREAM_LIMIT = 1_000;
 
@@ -63,7 +63,6 @@ function performAction(stream: ServerHttp2Stream, action: ApnsAction, socket?: S
 
 /** Starts HTTP/2 servers on loopback that stand in for the two APNs environments. */
 export async function startApnsDouble(options: ApnsDoubleOptions = {}) {
-  const { bundleId = 'app.dingdot' } = options;
   const sharedDirectory = process.env.TEST_CERTIFICATE_DIRECTORY;
   const certificateDirectory = sharedDirectory ?? (await createCertificateDirectory());
   const { certificateFile, keyFile } = getCertificateFiles(certificateDirectory);
@@ -87,7 +86,7 @@ export async function startApnsDouble(options: ApnsDoubleOptions = {}) {
       return { status: 403, reason: 'InvalidProviderToken' };
     if (headers[':method'] !== 'POST') return { status: 405, reason: 'MethodNotAllowed' };
     if (!headers[':path']?.startsWith('/3/device/')) return { status: 404, reason: 'BadPath' };
-    if (headers['apns-topic'] !== bundleId) return { status: 400, reason: 'TopicDisallowed' };
+    if (headers['apns-topic'] !== BUNDLE_ID) return { status: 400, reason: 'TopicDisallowed' };
     if (body.length > MAX_PAYLOAD_BYTES) return { status: 413, reason: 'PayloadTooLarge' };
   }
 
@@ -147,7 +146,12 @@ export async function startApnsDouble(options: ApnsDoubleOptions = {}) {
 
   return {
     /** The `config` of `createApnsPushSender`. */
-    config: { ...credentials, bundleId, productionUrl: production.url, sandboxUrl: sandbox.url },
+    config: {
+      ...credentials,
+      bundleId: BUNDLE_ID,
+      productionUrl: production.url,
+      sandboxUrl: sandbox.url,
+    },
     /** The environment variables that point a backend process at this double. */
     environmentVariables: {
       APNS_KEY_FILE: signingKeyFile,
@@ -155,7 +159,7 @@ export async function startApnsDouble(options: ApnsDoubleOptions = {}) {
       APNS_TEAM_ID: credentials.teamId,
       APNS_PRODUCTION_URL: production.url,
       APNS_SANDBOX_URL: sandbox.url,
-      BUNDLE_ID: bundleId,
+      BUNDLE_ID,
       NODE_EXTRA_CA_CERTS: certificateFile,
     },
     requests,

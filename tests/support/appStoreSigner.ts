@@ -8,11 +8,11 @@ import { createAppStoreChain, type ChainOverrides } from './appStoreChain';
 type Fields = Record<string, unknown>;
 
 interface AppStoreSignerOptions {
-  bundleId?: string;
   clock?: Clock;
   chain?: ChainOverrides;
 }
 
+const BUNDLE_ID = 'app.dingdot';
 const ORIGINAL_TRANSACTION_ID = '2000000000000001';
 
 function encodeSegment(value: unknown): string {
@@ -21,9 +21,9 @@ function encodeSegment(value: unknown): string {
 
 /** Signs data as the App Store does. Fields use Apple's names; `undefined` removes a default. */
 export async function createAppStoreSigner(options: AppStoreSignerOptions = {}) {
-  const { bundleId = 'app.dingdot', clock = systemClock } = options;
+  const { clock = systemClock } = options;
   const { x5c, rootSha256, leafKey } = await createAppStoreChain(options.chain);
-  const productId = getProductId(bundleId, 'monthly');
+  const productId = getProductId(BUNDLE_ID, 'monthly');
 
   function signPayload(payload: Fields, headerFields: Fields = {}): string {
     const header = { alg: 'ES256', x5c, ...headerFields };
@@ -50,7 +50,7 @@ export async function createAppStoreSigner(options: AppStoreSignerOptions = {}) 
       const defaults = {
         transactionId: '2000000000000002',
         originalTransactionId: ORIGINAL_TRANSACTION_ID,
-        bundleId,
+        bundleId: BUNDLE_ID,
         productId,
         type: 'Auto-Renewable Subscription',
         inAppOwnershipType: 'PURCHASED',
@@ -78,7 +78,7 @@ export async function createAppStoreSigner(options: AppStoreSignerOptions = {}) 
         notificationType,
         notificationUUID: randomUUID(),
         version: '2.0',
-        data: data ? { bundleId, environment: 'Production', ...data } : undefined,
+        data: data ? { bundleId: BUNDLE_ID, environment: 'Production', ...data } : undefined,
       });
     },
   };

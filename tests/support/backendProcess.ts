@@ -46,7 +46,6 @@ export async function startBackendProcess({ databaseUrl, apns, variables = {} })
 
   return {
     url,
-    pid: child.pid,
     outputLines,
     isRunning: () => child.exitCode === null && child.signalCode === null,
 
