@@ -1,3 +1,4 @@
+import { convertDotToRecord, convertTokenToDot } from '@dingdot/frontend/domain/dots';
 import { encodeDotRecord, encodeOwnerRecord } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { createDeviceRecords } from '@dingdot/frontend/services/session/deviceRecords';
 
@@ -29,19 +30,9 @@ export async function arrangeOwner(
 
   cloudAccount.putRecord(encodeOwnerRecord(ownerToken));
   for (const [index, token] of owner.tokens.entries()) {
-    cloudAccount.putRecord(
-      encodeDotRecord({
-        id: token.dotId,
-        name: token.label,
-        locationLabel: dots[index]?.locationLabel ?? null,
-        status: token.active ? 'active' : 'paused',
-        acceptNotes: token.notesAllowed,
-        acceptPhotos: token.photosAllowed,
-        tokenVersion: token.version,
-        createdAt: token.dotCreatedAt,
-        lastRingAt: null,
-      }),
-    );
+    const locationLabel = dots[index]?.locationLabel ?? null;
+    const dot = convertTokenToDot(token, { locationLabel, lastRingAt: null });
+    cloudAccount.putRecord(encodeDotRecord(convertDotToRecord(dot)));
   }
 
   if (tier === 'expired') await backend.sendPurchase(ownerToken, storeAccount.expireSubscription());
