@@ -1,3 +1,4 @@
+import { encodeOwnerRecord } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
@@ -69,6 +70,17 @@ test("the owner's other device returns to onboarding and uploads nothing", async
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   expect(getCloudRecords(tablet)).toEqual([]);
   expect(dumpDeviceStorage(tablet)).not.toMatch(/Front|Parcel/);
+});
+
+test("an erasure after an unnoticed account change keeps the other account's records", async () => {
+  const phone = await launchPhone();
+  const otherRecord = encodeOwnerRecord((await phone.backend.seedOwner({})).ownerToken);
+  phone.services.cloudStore.switchAccount();
+  phone.services.cloudStore.getAccount().putRecord(otherRecord);
+
+  await eraseAllData();
+
+  expect(getCloudRecords(phone)).toContainEqual(otherRecord);
 });
 
 test('an unreachable iCloud stops the erasure before the backend', async () => {
