@@ -11,6 +11,12 @@
   padding-bottom: var(--inset-bottom) !important;
 }
 
+/* iOS keeps the layout of a covered screen. Without a layout, FlashList mounts every row. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Inter replaces the system font. Icon fonts set an inline font-family. */
 .phone body :not([style*='font-family']) {
   font-family: Inter, system-ui, sans-serif;
