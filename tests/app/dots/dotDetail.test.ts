@@ -47,6 +47,15 @@ test('on free, Resume opens the Paywall while another dot is active', async () =
   expect(await screen.findByText('Dingdot Premium')).toBeOnTheScreen();
 });
 
+test('on free, Resume makes a dot active while the other dots are paused', async () => {
+  const dots = ['Front', 'Studio'].map((name) => ({ name, status: 'paused' as const }));
+  const { tokens } = await launchDotDetail({ tier: 'expired', dots });
+
+  await pressButton(/Resume/);
+
+  expect(await fetchRingPage(tokens[0].ringUrl)).toMatchObject({ status: 200 });
+});
+
 test('a failed Pause shows the error and leaves the dot active', async () => {
   const { backend } = await launchDotDetail({ dots: [{ name: 'Front' }] });
   await backend.addFault({ mode: 'failing', method: 'PATCH' });
