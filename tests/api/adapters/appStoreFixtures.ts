@@ -1,4 +1,3 @@
-import { ApiError } from '@dingdot/backend/core/apiError';
 import { createAppStoreVerifier } from '@dingdot/backend/subscriptions/appStoreVerifier';
 import { DAY_MS } from '@dingdot/contract/time';
 import { expect } from 'vitest';

@@ -9,7 +9,6 @@ import {
   signer,
   TOMORROW,
   untrustedSigner,
-  verifier,
   verifyPurchase,
   YESTERDAY,
 } from './appStoreFixtures';
