@@ -11,7 +11,8 @@ const FAILURE_MESSAGES: Record<FailureKind, string> = {
   notActive: 'This doorbell is no longer active',
   notFound: 'This was changed or deleted on another device.',
   replyExpired: "It's too late to reply to this ring.",
-  invalidTransaction: "Couldn't activate this subscription. Try restoring it later.",
+  invalidTransaction:
+    "Couldn't activate this subscription. It may be in use on too many iCloud accounts.",
   rateLimited: 'Please wait a moment before ringing again',
   failed: 'Something went wrong. Try again.',
 };

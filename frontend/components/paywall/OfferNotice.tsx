@@ -7,7 +7,7 @@ import { OfflineBanner } from '../status/OfflineBanner';
 import { Banner } from '../ui/Banner';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { useAnnouncement } from '../ui/useAnnouncement';
-import { RESTORE_MESSAGES } from './restoreMessages';
+import { getRestoreErrorMessage, RESTORE_MESSAGES } from './restoreMessages';
 
 interface Props {
   hasPurchaseFailed: boolean;
@@ -25,7 +25,9 @@ export function OfferNotice({ hasPurchaseFailed, restore }: Props) {
     return <OfflineBanner title="Reconnect to buy or restore" />;
   }
   if (hasPurchaseFailed || restore.isError) {
-    const title = restore.isError ? RESTORE_MESSAGES.failed : "The purchase didn't go through";
+    const title = restore.isError
+      ? getRestoreErrorMessage(restore.error)
+      : "The purchase didn't go through";
     return <ErrorBanner title={title} />;
   }
   if (hasNothingToRestore) {

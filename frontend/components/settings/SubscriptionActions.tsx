@@ -1,6 +1,6 @@
 import { useManageSubscription, useRestorePurchases } from '../../hooks/useBilling';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { RESTORE_MESSAGES } from '../paywall/restoreMessages';
+import { getRestoreErrorMessage, RESTORE_MESSAGES } from '../paywall/restoreMessages';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { showToast } from '../ui/toast';
@@ -22,7 +22,7 @@ export function SubscriptionActions() {
         if (result === 'cancelled') return;
         showToast(result === 'restored' ? 'success' : 'error', RESTORE_MESSAGES[result]);
       },
-      onError: () => showToast('error', RESTORE_MESSAGES.failed),
+      onError: (error) => showToast('error', getRestoreErrorMessage(error)),
     });
   }
 

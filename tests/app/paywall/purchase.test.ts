@@ -146,6 +146,17 @@ describe('Restore', () => {
     expect(await screen.findByText('No subscription to restore')).toBeOnTheScreen();
   });
 
+  test('names the account limit if the subscription already serves five owners', async () => {
+    const { services, backend } = await openPaywall();
+    services.billing.account.startSubscription();
+    const purchase = services.billing.account.getEntitlement().latestPurchase;
+    await Promise.all(Array.from({ length: 5 }, () => backend.seedOwner({ purchase, dots: [] })));
+
+    await pressButton('Restore');
+
+    expect(await screen.findByText(/in use on too many iCloud accounts/)).toBeOnTheScreen();
+  });
+
   test('reports a store failure', async () => {
     const { services } = await openPaywall();
     services.billing.faults.fail('restore');
