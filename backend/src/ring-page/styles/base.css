@@ -12,6 +12,8 @@
   --warning-rgb: 133 82 0;
   --danger-rgb: 185 47 47;
   --neutral-rgb: 85 91 105;
+  --warning-tint: #fff1ce;
+  --danger-tint: #ffebea;
   --brand-rgb: 123 77 255;
   --primary-gradient: linear-gradient(115deg, #6a3df0, #c0268f);
 }
@@ -30,6 +32,8 @@
     --warning-rgb: 251 191 77;
     --danger-rgb: 255 128 128;
     --neutral-rgb: 169 177 191;
+    --warning-tint: #fbbf4d1a;
+    --danger-tint: #ff80801a;
   }
 }
 

@@ -67,21 +67,21 @@ select,
 }
 
 .notice {
-  --tone-rgb: var(--warning-rgb);
   display: flex;
   gap: 8px;
   margin-top: 12px;
   padding: 10px 12px;
   border-radius: 14px;
-  background: rgb(var(--tone-rgb) / 0.1);
-  color: rgb(var(--tone-rgb));
+  background: var(--warning-tint);
+  color: rgb(var(--warning-rgb));
   font-size: 0.875rem;
   font-weight: 600;
   text-align: start;
 }
 
 [data-notice='failed'] {
-  --tone-rgb: var(--danger-rgb);
+  background: var(--danger-tint);
+  color: rgb(var(--danger-rgb));
 }
 
 @media (prefers-reduced-motion: no-preference) {
