@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { exportPng, LONGEST_NAME, openDoorSign, openQrScreen } from '../e2e/export/exportHelpers';
+import { exportPng, LONGEST_NAME, openDoorSign, openQrScreen } from '../e2e/export/exportFixtures';
 import { test } from './support/appFixtures';
 import { OUTPUT_DIRECTORY, SMALL_SCREEN } from './support/captureScreen';
 

@@ -11,7 +11,7 @@ import {
   createMessage,
   createSender,
   startApns,
-} from './apnsFixture';
+} from './apnsFixtures';
 
 const RETRY = { status: 'retry', minDelayMs: 0 };
 

@@ -8,7 +8,7 @@ import {
   createMessage,
   DEVICE_TOKEN,
   NOW,
-} from './apnsFixture';
+} from './apnsFixtures';
 
 describe('requests', () => {
   test('a ring is posted with its topic, collapse id and one-hour expiration', async () => {

@@ -9,7 +9,7 @@ import {
   DEVICE_TOKEN,
   NOW,
   REGISTERED_AT,
-} from './apnsFixture';
+} from './apnsFixtures';
 
 describe.each(['Unregistered', 'ExpiredToken'])('410 %s', (reason) => {
   test('deletes the device unless it was registered after the timestamp', async () => {

@@ -1,17 +1,16 @@
 import { encodeOwnerRecord } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { screen } from '@testing-library/react-native';
 
-import { waitForIdle } from '../support/requestTracker';
-import { launchOwnerApp } from '../support/testApp';
-import { pressButton } from '../support/userActions';
 import {
-  countTexts,
   dumpDeviceStorage,
   FRONT_DOT,
   launchSecondDevice,
   readCloud,
   readOwnerToken,
-} from './identityFixtures';
+} from '../support/deviceState';
+import { waitForIdle } from '../support/requestTracker';
+import { launchOwnerApp } from '../support/testApp';
+import { pressButton } from '../support/userActions';
 
 const launchPhone = () => launchOwnerApp({ dots: [FRONT_DOT] });
 
@@ -168,7 +167,7 @@ describe('a reset of the iCloud data', () => {
 
     await phone.foreground();
 
-    expect(countTexts('Street entrance')).toBe(1);
+    expect(screen.queryAllByText('Street entrance')).toHaveLength(1);
   });
 });
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { FRONT_DOT, readCloud } from '../support/deviceState';
 import { launchOwnerApp } from '../support/testApp';
 import { confirmRotation, pressButton, typeText } from '../support/userActions';
-import { countTexts, FRONT_DOT, readCloud } from './identityFixtures';
 
 async function createStudioDot() {
   await pressButton('Add');
@@ -110,7 +110,7 @@ test('a deleted dot stays hidden while its record cannot be deleted', async () =
   await deleteFrontDot();
   await phone.foreground();
 
-  expect(countTexts('Front')).toBe(0);
+  expect(screen.queryAllByText('Front')).toHaveLength(0);
 });
 
 test('a save that the backend refuses writes nothing to iCloud', async () => {

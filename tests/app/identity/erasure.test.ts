@@ -3,15 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { fetchRingPage } from '../support/backendRequests';
-import { launchOwnerApp } from '../support/testApp';
-import { eraseAllData, pressButton } from '../support/userActions';
 import {
   dumpDeviceStorage,
   FRONT_DOT,
   launchSecondDevice,
   readCloud,
   readOwnerToken,
-} from './identityFixtures';
+} from '../support/deviceState';
+import { launchOwnerApp } from '../support/testApp';
+import { eraseAllData, pressButton } from '../support/userActions';
 
 const launchPhone = () => launchOwnerApp({ location: '/privacy', dots: [FRONT_DOT] });
 

@@ -1,10 +1,10 @@
 import { encodeOwnerRecord } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { screen } from '@testing-library/react-native';
 
+import { FRONT_DOT, launchSecondDevice, readCloud, readOwnerToken } from '../support/deviceState';
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp, setUpFreshInstall, setUpOwner } from '../support/testApp';
 import { completeOnboarding, pressButton } from '../support/userActions';
-import { FRONT_DOT, launchSecondDevice, readCloud, readOwnerToken } from './identityFixtures';
 
 test('a first launch saves one owner token to the keychain and to iCloud', async () => {
   const phone = await setUpFreshInstall();

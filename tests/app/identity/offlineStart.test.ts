@@ -2,10 +2,10 @@ import { DAY_MS } from '@dingdot/contract/time';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { listStoredEvents } from '../support/backendRequests';
+import { FRONT_DOT } from '../support/deviceState';
 import { setRequestTimeout } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { countTexts, FRONT_DOT } from './identityFixtures';
 
 const launchPhone = (location = '/') =>
   launchOwnerApp({ location, tier: 'premium', dots: [FRONT_DOT] });
@@ -69,7 +69,7 @@ test('the Offline tag goes by itself once the backend answers again', async () =
 
   await phone.backend.clearFaults();
 
-  await waitFor(() => expect(countTexts('Offline')).toBe(0));
+  await waitFor(() => expect(screen.queryAllByText('Offline')).toHaveLength(0));
 });
 
 test('a read queued offline reaches the backend after a restart', async () => {

@@ -1,9 +1,9 @@
 import { getDotKey, OWNER_KEY } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { screen } from '@testing-library/react-native';
 
+import { FRONT_DOT } from '../support/deviceState';
 import { setUpFreshInstall, setUpOwner } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { FRONT_DOT } from './identityFixtures';
 
 const NEWER_RECORD = '{"formatVersion":2,"data":{}}';
 

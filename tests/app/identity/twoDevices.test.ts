@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { FRONT_DOT, launchSecondDevice, readCloud } from '../support/deviceState';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton, typeText } from '../support/userActions';
-import { countTexts, FRONT_DOT, launchSecondDevice, readCloud } from './identityFixtures';
 
 /** Both devices have synced once, and neither has opened a screen other than Dots. */
 async function setUpDevices() {
@@ -101,6 +101,6 @@ test('a dot deleted on one device is not restored by the cache of the other', as
 
   await phone.launch();
 
-  expect(countTexts('Front')).toBe(0);
+  expect(screen.queryAllByText('Front')).toHaveLength(0);
   expect(readCloud(phone).dots).toEqual([]);
 });

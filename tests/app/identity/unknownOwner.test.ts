@@ -2,9 +2,9 @@ import { encodeOwnerRecord } from '@dingdot/frontend/services/cloud/cloudRecords
 import { screen } from '@testing-library/react-native';
 
 import { sendOwnerRequest } from '../support/backendRequests';
+import { FRONT_DOT, readCloud, readOwnerToken } from '../support/deviceState';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { countTexts, FRONT_DOT, readCloud, readOwnerToken } from './identityFixtures';
 
 /** Launches the app, and then makes the backend answer its owner token with 401. */
 async function launchWithLostOwner() {
@@ -60,7 +60,7 @@ test('a 401 while iCloud is unreadable keeps the token and the cache', async () 
   await phone.foreground();
 
   expect(await readOwnerToken(phone)).toBe(phone.ownerToken);
-  expect(countTexts('Street entrance')).toBe(1);
+  expect(screen.queryAllByText('Street entrance')).toHaveLength(1);
 });
 
 test('a replacement token that iCloud refused is saved later, not replaced again', async () => {

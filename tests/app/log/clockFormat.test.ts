@@ -3,7 +3,7 @@ import { getCalendars } from 'expo-localization';
 
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { getRowLabels } from './logSupport';
+import { getRowLabels } from './logFixtures';
 
 function launchEveningLog() {
   const dots = [{ name: 'Front', events: [{ note: 'Parcel' }] }];

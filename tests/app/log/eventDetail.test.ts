@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { listStoredEvents, sendOwnerRequest } from '../support/backendRequests';
 import { launchOwnerApp, setUpOwner } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { getRowLabels, launchEventDetail } from './logSupport';
+import { getRowLabels, launchEventDetail } from './logFixtures';
 
 const UNAVAILABLE_TITLE = 'This ring is no longer available';
 const PARCEL_DOT = { name: 'Front', events: [{ note: 'Parcel' }] };

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/userActions';
-import { launchEventDetail } from './logSupport';
+import { launchEventDetail } from './logFixtures';
 
 const FULL_SIZE_PHOTO = "Visitor's photo at full size";
 

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listStoredEvents } from '../support/backendRequests';
 import { pressButton } from '../support/userActions';
-import { launchEventDetail } from './logSupport';
+import { launchEventDetail } from './logFixtures';
 
 describe('an open reply', () => {
   test('says how many minutes are left', async () => {

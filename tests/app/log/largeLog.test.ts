@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
-import { getRowLabels } from './logSupport';
+import { getRowLabels } from './logFixtures';
 
 /** About three screens of rows. */
 const MAX_MOUNTED_ROW_COUNT = 45;

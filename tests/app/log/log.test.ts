@@ -6,7 +6,7 @@ import axios from 'axios';
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp, setUpOwner } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { getRowLabels } from './logSupport';
+import { getRowLabels } from './logFixtures';
 
 const PARCEL_DOT = { name: 'Front', events: [{ ageMs: 3 * MINUTE_MS, note: 'Parcel' }] };
 

@@ -6,7 +6,7 @@ import { listStoredEvents, sendOwnerRequest } from '../support/backendRequests';
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { getRowLabels } from './logSupport';
+import { getRowLabels } from './logFixtures';
 
 const DOTS = [
   { name: 'Front', events: [{ note: 'Parcel' }] },

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { getRowLabels } from './logSupport';
+import { getRowLabels } from './logFixtures';
 
 const FOOTER = /Older rings need Premium/;
 const PURGE_NOTICE = 'Older rings will be deleted starting Wednesday, June 17.';

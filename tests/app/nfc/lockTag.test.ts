@@ -2,7 +2,7 @@ import { createFakeTag } from '@dingdot/dev/fakes/fakeTag';
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../support/userActions';
-import { openNfcSheet } from './nfcSetup';
+import { openNfcSheet } from './nfcFixtures';
 
 async function openLockConfirmation() {
   const app = await openNfcSheet();

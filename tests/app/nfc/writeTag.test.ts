@@ -4,7 +4,7 @@ import { notificationAsync } from 'expo-haptics';
 
 import { sendOwnerRequest } from '../support/backendRequests';
 import { confirmRotation, pressButton } from '../support/userActions';
-import { openDotDetail, openNfcSheet } from './nfcSetup';
+import { openDotDetail, openNfcSheet } from './nfcFixtures';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

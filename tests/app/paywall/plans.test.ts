@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton } from '../support/userActions';
-import { launchAtDotLimit, openPaywall } from './paywallSetup';
+import { launchAtDotLimit, openPaywall } from './paywallFixtures';
 
 const TEN_DOTS = Array.from({ length: 10 }, (_, index) => ({ name: `Unit ${index + 1}` }));
 

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { readCloud } from '../identity/identityFixtures';
+import { readCloud } from '../support/deviceState';
 import { launchOwnerApp } from '../support/testApp';
 import { pressButton, typeText } from '../support/userActions';
-import { fetchTier, isPaywallOpen, openPaywall } from './paywallSetup';
+import { fetchTier, isPaywallOpen, openPaywall } from './paywallFixtures';
 
 const FAILURE_TEXT = "The purchase didn't go through";
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { dumpDeviceStorage, FRONT_DOT } from '../identity/identityFixtures';
 import { fetchRingPage, INACTIVE_PAGE } from '../support/backendRequests';
+import { dumpDeviceStorage, FRONT_DOT } from '../support/deviceState';
 import { launchOwnerApp } from '../support/testApp';
 import { eraseAllData, pressButton } from '../support/userActions';
 

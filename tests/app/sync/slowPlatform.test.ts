@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { FRONT_DOT } from '../identity/identityFixtures';
+import { FRONT_DOT } from '../support/deviceState';
 import { waitForIdle } from '../support/requestTracker';
 import { launchOwnerApp, setUpOwner } from '../support/testApp';
 

@@ -1,8 +1,8 @@
 import { createFakeStoreAccount } from '@dingdot/dev/fakes/fakeStoreAccount';
 import { screen } from '@testing-library/react-native';
 
-import { FRONT_DOT, readCloud } from '../identity/identityFixtures';
 import { sendOwnerRequest } from '../support/backendRequests';
+import { FRONT_DOT, readCloud } from '../support/deviceState';
 import { launchOwnerApp, setUpOwner } from '../support/testApp';
 import { pressButton } from '../support/userActions';
 

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { decodeQrCode } from '../support/decodeQrCode';
 import { test } from '../support/ownerFixtures';
-import { LONGEST_NAME, openDoorSign, openQrScreen } from './exportHelpers';
+import { LONGEST_NAME, openDoorSign, openQrScreen } from './exportFixtures';
 
 const MARKUP_NAME = '</text><b>A&amp;B</b>';
 

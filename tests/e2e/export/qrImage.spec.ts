@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 import { decodeQrCode } from '../support/decodeQrCode';
 import { test } from '../support/ownerFixtures';
-import { exportPng, LONGEST_NAME, openQrScreen } from './exportHelpers';
+import { exportPng, LONGEST_NAME, openQrScreen } from './exportFixtures';
 
 /** Returns the distance from each edge of `png` to the nearest pixel that is not white. */
 async function measureMargins(png: Buffer) {

@@ -1,9 +1,8 @@
 import { decodeCloudSnapshot } from '@dingdot/frontend/services/cloud/cloudRecords';
 import { createDeviceRecords } from '@dingdot/frontend/services/session/deviceRecords';
-import { screen } from '@testing-library/react-native';
 
-import type { TestDevice } from '../support/testApp';
-import { completeOnboarding } from '../support/userActions';
+import type { TestDevice } from './testApp';
+import { completeOnboarding } from './userActions';
 
 export const FRONT_DOT = {
   name: 'Front',
@@ -30,8 +29,4 @@ export async function launchSecondDevice(device: TestDevice) {
   await secondDevice.launch();
   await completeOnboarding();
   return secondDevice;
-}
-
-export function countTexts(text: string | RegExp) {
-  return screen.queryAllByText(text).length;
 }
