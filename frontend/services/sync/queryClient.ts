@@ -18,7 +18,8 @@ export function createQueryClient(): QueryClient {
         retry: false,
         refetchInterval: ({ state }) => (state.status === 'error' ? POLL_INTERVAL_MS : false),
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A finite `gcTime` restarts its timer for as long as an unobserved mutation is pending.
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
 }
