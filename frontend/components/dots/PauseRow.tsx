@@ -19,7 +19,7 @@ const ROW_CONTENT = {
   resumeOverLimit: {
     icon: 'play-outline',
     title: 'Resume',
-    subtitle: 'Pause your other dot, or get Premium',
+    subtitle: 'Pause your active dot, or get Premium',
   },
 } as const;
 
