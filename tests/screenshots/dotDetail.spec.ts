@@ -66,6 +66,14 @@ test.describe('an active dot on Premium', () => {
       await page.getByRole('button', { name: 'Cancel' }).click();
       await capture('dot-detail-rotated');
     });
+
+    test('sticker updated', async ({ app, page, capture }) => {
+      await page.getByRole('dialog').getByRole('button', { name: 'Rotate token' }).click();
+      await page.getByText('Hold phone near the sticker').waitFor();
+      await app.withFakes(({ tagWriter }) => void tagWriter.presentTag());
+      await page.getByRole('button', { name: 'Done' }).click();
+      await capture('dot-detail-sticker-updated');
+    });
   });
 });
 
@@ -78,7 +86,7 @@ test('no rings, on the free tier', async ({ app, page, capture }) => {
 test('needs a new code', async ({ app, page, backend, capture }) => {
   await openDotWithoutToken(app, page, backend);
   await page.getByText('Front door').click();
-  await page.getByText('Recent rings').waitFor();
+  await page.getByRole('heading', { name: 'Recent rings' }).waitFor();
   await capture('dot-detail-needs-code');
 });
 

@@ -55,7 +55,7 @@ export function DotActions({ dot }: { dot: Dot }) {
           tone="success"
           icon="checkmark-circle-outline"
           title="Sticker updated"
-          message="If you printed the old code, replace it too."
+          message="Replace any printed code too."
           onDismiss={() => setIsStickerReplaced(false)}
         />
       )}

@@ -60,12 +60,16 @@ export function EventDetail({ eventId }: { eventId: string }) {
           />
         </>
       }
-      footer={<MarkReadButton event={event} />}
+      footer={
+        <>
+          <OfflineBanner
+            title={canReply ? 'Reconnect to reply or delete' : 'Reconnect to delete this ring'}
+          />
+          <MarkReadButton event={event} />
+        </>
+      }
     >
       <EventContent event={event} />
-      <OfflineBanner
-        title={canReply ? 'Reconnect to reply or delete' : 'Reconnect to delete this ring'}
-      />
       <ReplySection event={event} />
       <ConfirmSheet
         isOpen={eventToDelete !== undefined && !deleteEvent.isSuccess}

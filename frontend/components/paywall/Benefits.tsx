@@ -16,5 +16,5 @@ export function Benefits() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  list: { gap: 6, paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
 });

@@ -4,14 +4,16 @@ import { StyleSheet } from 'react-native';
 import { applyOpacity } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
 
-/** Fades scrolling content into the background over the last `height` points of its parent. */
+const GRADIENT_HEIGHT = 24;
+
+/** Hides scrolling content in the last `height` points of its parent, behind a soft upper edge. */
 export function ScrollFade({ height }: { height: number }) {
   const { colors } = useTheme();
 
   return (
     <LinearGradient
       colors={[applyOpacity(colors.background, 0), colors.background]}
-      locations={[0, 0.6]}
+      locations={[0, Math.min(GRADIENT_HEIGHT / height, 1)]}
       style={[styles.fade, { height }]}
     />
   );

@@ -81,7 +81,7 @@ test('after the sticker is rewritten, the reminder names only the printed code',
   services.tagWriter.presentTag();
   await pressButton('Done');
 
-  expect(screen.getByText(/^If you printed the old code/)).toBeOnTheScreen();
+  expect(screen.getByText('Replace any printed code too.')).toBeOnTheScreen();
   expect(screen.queryAllByText(REMINDER)).toHaveLength(0);
 });
 
