@@ -67,7 +67,6 @@ export function ReplySection({ event }: { event: CachedEvent }) {
           <Chip
             key={reply}
             label={REPLY_TEXTS[reply]}
-            icon={reply === event.reply ? 'checkmark' : undefined}
             isSelected={reply === event.reply}
             isLoading={reply === pendingReply}
             isDisabled={isOffline || (sendReply.isPending && reply !== pendingReply)}

@@ -1,21 +1,20 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../theme/ThemeProvider';
 import { DISABLED_OPACITY, radii, spacing } from '../../theme/tokens';
-import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 interface Props {
   label: string;
   onPress: () => void;
-  icon?: IconName;
   isSelected?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
 }
 
-export function Chip({ label, onPress, icon, isSelected, isDisabled, isLoading = false }: Props) {
+/** Has the same width in every state, so that a row of chips does not rewrap after a press. */
+export function Chip({ label, onPress, isSelected, isDisabled, isLoading = false }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const textColor = isSelected ? 'background' : 'text';
@@ -30,11 +29,16 @@ export function Chip({ label, onPress, icon, isSelected, isDisabled, isLoading =
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
-        {isLoading && <ActivityIndicator aria-hidden color={colors[textColor]} />}
-        {icon && !isLoading && <Icon name={icon} size={16} color={textColor} />}
-        <Text variant="secondaryStrong" color={textColor} style={styles.label}>
+        <Text variant="secondaryStrong" color={textColor} style={isLoading && styles.transparent}>
           {label}
         </Text>
+        {isLoading && (
+          <ActivityIndicator
+            aria-hidden
+            color={colors[textColor]}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
     </PressableScale>
   );
@@ -43,9 +47,6 @@ export function Chip({ label, onPress, icon, isSelected, isDisabled, isLoading =
 const useStyles = createThemedStyles((colors) => ({
   target: { flexShrink: 1, paddingVertical: spacing.xs },
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.sheet,
@@ -53,5 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { backgroundColor: colors.text },
   disabled: { opacity: DISABLED_OPACITY },
-  label: { flexShrink: 1 },
+  transparent: { opacity: 0 },
 }));
