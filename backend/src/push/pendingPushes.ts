@@ -32,7 +32,7 @@ export function createDowngradePush(
     ownerId,
     dotId: null,
     title: 'Premium has ended',
-    body: `Visitors can no longer ring ${new Intl.ListFormat('en').format(pausedLabels)}.`,
+    body: `Visitors can no longer ring ${new Intl.ListFormat('en-GB').format(pausedLabels)}.`,
     ...createFirstLease(now),
   };
 }
