@@ -81,11 +81,11 @@ export async function startDevBackend(options: DevBackendOptions = {}) {
   const app = await appPromise;
   await app.ready();
 
-  async function close() {
+  async function closeBackend() {
     await server.close();
     await app.close();
     await storage.close();
   }
 
-  return { url, pushSender, close };
+  return { url, pushSender, close: closeBackend };
 }

@@ -13,7 +13,7 @@ export function createFaultInjector<Operation extends string>(
 
   const getCallCount = (operation: Operation) => callCounts.get(operation) ?? 0;
 
-  function release(operation: Operation) {
+  function releaseCalls(operation: Operation) {
     blockedCalls.get(operation)?.forEach((resume) => resume());
     blockedCalls.delete(operation);
   }
@@ -21,7 +21,7 @@ export function createFaultInjector<Operation extends string>(
   return {
     getCallCount,
     /** Resumes the blocked calls of `operation` and stops blocking it. */
-    release,
+    release: releaseCalls,
 
     /** Rejects the next `count` calls of `operation`, by default all of them. */
     fail: (operation: Operation, { count = Infinity, error = createError(operation) } = {}) => {
@@ -35,7 +35,7 @@ export function createFaultInjector<Operation extends string>(
 
     clear: () => {
       failures.clear();
-      [...blockedCalls.keys()].forEach(release);
+      [...blockedCalls.keys()].forEach(releaseCalls);
     },
 
     /** A fake awaits this at the start of each operation. */

@@ -4,7 +4,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 export function createKeyedQueue() {
   const queuesByKey = new Map<string, LimitFunction>();
 
-  return function enqueue<T>(key: string, operation: () => Promise<T>): Promise<T> {
+  return function enqueueOperation<T>(key: string, operation: () => Promise<T>): Promise<T> {
     const queue = queuesByKey.get(key) ?? pLimit(1);
     queuesByKey.set(key, queue);
     return queue(async () => {

@@ -27,14 +27,14 @@ export function openApnsConnection(url: string, onClose: () => void): ApnsConnec
   const options = { peerMaxConcurrentStreams: 1, signal: socketAbort.signal };
   const session = connect(url, options);
 
-  function destroy(): void {
+  function destroySocket(): void {
     socketAbort.abort();
   }
 
   let isPingPending = false;
   const pingTimer = setInterval(() => {
     if (isPingPending || session.destroyed) {
-      destroy();
+      destroySocket();
       return;
     }
     isPingPending = true;
@@ -44,7 +44,7 @@ export function openApnsConnection(url: string, onClose: () => void): ApnsConnec
   }, PING_INTERVAL_MS);
 
   // The session's streams receive the same error and report it.
-  session.on('error', destroy);
+  session.on('error', destroySocket);
   session.on('close', () => {
     clearInterval(pingTimer);
     onClose();
@@ -55,7 +55,7 @@ export function openApnsConnection(url: string, onClose: () => void): ApnsConnec
       const stream = session.request(headers);
       const timeoutTimer = setTimeout(() => {
         reject(Object.assign(new Error('APNs sent no response'), { code: 'ETIMEDOUT' }));
-        destroy();
+        destroySocket();
       }, RESPONSE_TIMEOUT_MS);
 
       let status: number | undefined;
@@ -80,6 +80,6 @@ export function openApnsConnection(url: string, onClose: () => void): ApnsConnec
   return {
     isOpen: () => !session.closed && !session.destroyed && !socketAbort.signal.aborted,
     sendRequest,
-    destroy,
+    destroy: destroySocket,
   };
 }
