@@ -6,7 +6,7 @@ import type { EventFilter, EventRepository, EventVersion } from './eventReposito
 import { allocateVersions } from './eventVersions';
 
 /** The owner's rings wait for one batch at most. */
-const BATCH_SIZE = 1_000;
+const BATCH_SIZE = 250;
 
 interface BulkChange {
   ownerId: string;

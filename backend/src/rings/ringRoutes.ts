@@ -39,13 +39,11 @@ export const ringRoutes: FastifyPluginAsyncZod<{ ringService: RingService }> = a
     '/ring/:token',
     { schema: { params, headers, body: ringBodySchema.nullish() } },
     async (request, reply) => {
-      const key = {
-        token: request.params.token,
-        idempotencyKey: request.headers['idempotency-key'],
-      };
+      const { token } = request.params;
+      const idempotencyKey = request.headers['idempotency-key'];
       const receipt = request.isMultipart()
-        ? await ringWithUpload(request, key)
-        : await ringService.ring({ ...key, note: request.body?.note });
+        ? await ringWithUpload(request, { token, idempotencyKey })
+        : await ringService.ring({ token, idempotencyKey, note: request.body?.note });
       return reply.status(201).send(receipt);
     },
   );

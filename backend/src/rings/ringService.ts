@@ -54,7 +54,7 @@ export function createRingService({ store, outbox, photoProcessor, clock }: Depe
         const context = await checkRing(rings, request);
         if (context.previousReceipt) return { receipt: context.previousReceipt };
 
-        const ring = buildNewRing(context, { ...request, hasPhoto: photo !== null }, clock.now());
+        const ring = buildNewRing(context, { hasPhoto: photo !== null, ...request }, clock.now());
         if (!(await rings.insertIfUnchanged(ring))) {
           throw new Error('insertIfUnchanged found a changed revision under the owner lock');
         }
@@ -94,7 +94,7 @@ export function createRingService({ store, outbox, photoProcessor, clock }: Depe
 
       // The optimistic write shares a commit with concurrent rings of other owners. It fails if
       // anything of this owner changed since the check, which is then repeated under the lock.
-      const ring = buildNewRing(context, { ...request, hasPhoto: false }, clock.now());
+      const ring = buildNewRing(context, { hasPhoto: false, ...request }, clock.now());
       return (await store.rings.insertIfUnchanged(ring))
         ? acknowledgeRing(ring, context)
         : ringUnderLock(context.ownerId, request, null);
