@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 
 import axios from 'axios';
@@ -11,6 +12,8 @@ let timeoutOverrideMs: number | null = null;
 
 // Clients copy these defaults when they are created.
 axios.defaults.proxy = false;
+// The adapter adds listeners to a socket for each request, so a reused socket triggers a warning.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 axios.defaults.adapter = async (config) => {
   pendingRequestCount += 1;
   try {
