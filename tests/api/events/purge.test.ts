@@ -64,7 +64,7 @@ test('an upgrade before the purge keeps hidden events', async ({ backend, owner,
 
 test('a purge reaches more owners than one page holds', async ({ backend, database }) => {
   const owners = await Promise.all(Array.from({ length: 101 }, () => backend.createOwner()));
-  await Promise.all(owners.map(async (owner) => backend.ring(await owner.createDot())));
+  await Promise.all(owners.map(async (owner) => backend.sendRing(await owner.createDot())));
 
   await purgeAfter(backend, 14 * DAY_MS);
 

@@ -18,7 +18,7 @@ const test = baseTest.extend({
   /** Makes the insert of a ring fail with an error whose details quote the whole row. */
   failedRing: async ({ backend, database, dot }, use) => {
     await database.query(`alter table events add constraint no_notes check (note is null)`);
-    await use(await backend.ring(dot, { note: 'Parcel' }, { 'user-agent': 'ExampleBrowser' }));
+    await use(await backend.sendRing(dot, { note: 'Parcel' }, { 'user-agent': 'ExampleBrowser' }));
     await database.query(`alter table events drop constraint no_notes`);
   },
 });

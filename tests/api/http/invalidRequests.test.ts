@@ -57,7 +57,7 @@ test.for([
 ])(
   'a ring with %s gets %i and is not logged',
   async ([, status, error, payload, headers], { backend, owner, dot }) => {
-    const response = await backend.ring(dot, payload, headers);
+    const response = await backend.sendRing(dot, payload, headers);
 
     expect(response).toMatchObject({ status, body: { error } });
     expect(await owner.listEvents()).toEqual([]);

@@ -99,7 +99,7 @@ test('no multipart body gives a server error', async ({ backend, photoDot }) => 
       fc.constantFrom('', '\r\n--b--\r\n'),
       async (fragments, ending) => {
         backend.clock.advance(3 * MINUTE_MS);
-        const { status } = await backend.ring(photoDot, fragments.join('') + ending, headers);
+        const { status } = await backend.sendRing(photoDot, fragments.join('') + ending, headers);
         expect(status).toBeLessThan(500);
       },
     ),

@@ -129,7 +129,10 @@ describe('erasing', () => {
   test("an erased owner's ring URL is inactive", async ({ backend, owner, dot }) => {
     await owner.sendRequest('DELETE', '/owners/me');
 
-    expect(await backend.ring(dot)).toMatchObject({ status: 404, body: { error: 'not_active' } });
+    expect(await backend.sendRing(dot)).toMatchObject({
+      status: 404,
+      body: { error: 'not_active' },
+    });
   });
 
   test('owners who erase at once leave no shared subscription', async ({ backend, database }) => {

@@ -68,7 +68,7 @@ describe('retries', () => {
   /** Closing waits for the first attempt and stops the periodic job, so the test drives retries. */
   async function completeFirstAttempt(backend, dot, result) {
     backend.pushSender.queuedResults.push(result);
-    await backend.ring(dot);
+    await backend.sendRing(dot);
     await backend.app.close();
   }
 

@@ -38,19 +38,19 @@ test('a photo needs the owner token', async ({ backend, photoDot }) => {
 test('a dot without photos rings and drops the photo', async ({ backend, dot }) => {
   const form = createRingForm({ note: 'Parcel', photo: await createJpeg() });
 
-  expect(await backend.ring(dot, form)).toMatchObject(RING_WITHOUT_PHOTO);
+  expect(await backend.sendRing(dot, form)).toMatchObject(RING_WITHOUT_PHOTO);
 });
 
 test('an unreadable photo is dropped and the ring goes through', async ({ backend, photoDot }) => {
   const form = createRingForm({ note: 'Parcel', photo: Buffer.from('not an image') });
 
-  expect(await backend.ring(photoDot, form)).toMatchObject(RING_WITHOUT_PHOTO);
+  expect(await backend.sendRing(photoDot, form)).toMatchObject(RING_WITHOUT_PHOTO);
 });
 
 test('a photo over 2 MB is dropped and the ring goes through', async ({ backend, photoDot }) => {
   const photo = Buffer.concat([await createJpeg()], MAX_PHOTO_BYTES + 1);
 
-  expect(await backend.ring(photoDot, createRingForm({ note: 'Parcel', photo }))).toMatchObject(
+  expect(await backend.sendRing(photoDot, createRingForm({ note: 'Parcel', photo }))).toMatchObject(
     RING_WITHOUT_PHOTO,
   );
 });
@@ -58,7 +58,9 @@ test('a photo over 2 MB is dropped and the ring goes through', async ({ backend,
 test('a photo of exactly 2 MB is accepted', async ({ backend, photoDot }) => {
   const photo = Buffer.concat([await createJpeg()], MAX_PHOTO_BYTES);
 
-  expect((await backend.ring(photoDot, createRingForm({ photo }))).body.photoAccepted).toBe(true);
+  expect((await backend.sendRing(photoDot, createRingForm({ photo }))).body.photoAccepted).toBe(
+    true,
+  );
 });
 
 test('a photo stays viewable after a downgrade', async ({ backend, premiumOwner, photoDot }) => {

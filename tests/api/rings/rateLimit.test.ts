@@ -5,7 +5,7 @@ import { test } from '../support/fixtures';
 
 async function ringThirtyTimes(backend, dot) {
   for (let ringCount = 0; ringCount < 30; ringCount += 1) {
-    expect((await backend.ring(dot)).status).toBe(201);
+    expect((await backend.sendRing(dot)).status).toBe(201);
     backend.clock.advance(20 * SECOND_MS);
   }
 }
@@ -15,10 +15,10 @@ test('a second ring after 5 s gets 429 with Retry-After and is not logged', asyn
   owner,
   dot,
 }) => {
-  await backend.ring(dot);
+  await backend.sendRing(dot);
   backend.clock.advance(5 * SECOND_MS);
 
-  const response = await backend.ring(dot);
+  const response = await backend.sendRing(dot);
 
   expect(response).toMatchObject({
     status: 429,
@@ -29,13 +29,13 @@ test('a second ring after 5 s gets 429 with Retry-After and is not logged', asyn
 });
 
 test('a refused ring uses no quota', async ({ backend, dot }) => {
-  await backend.ring(dot);
+  await backend.sendRing(dot);
   backend.clock.advance(20 * SECOND_MS - 1);
-  expect((await backend.ring(dot)).status).toBe(429);
+  expect((await backend.sendRing(dot)).status).toBe(429);
 
   backend.clock.advance(1);
 
-  expect((await backend.ring(dot)).status).toBe(201);
+  expect((await backend.sendRing(dot)).status).toBe(201);
 });
 
 test('the 31st ring in an hour is refused until the first is an hour old', async ({
@@ -44,7 +44,7 @@ test('the 31st ring in an hour is refused until the first is an hour old', async
 }) => {
   await ringThirtyTimes(backend, dot);
 
-  expect(await backend.ring(dot)).toMatchObject({
+  expect(await backend.sendRing(dot)).toMatchObject({
     status: 429,
     headers: { 'retry-after': '3000' },
   });
@@ -55,13 +55,13 @@ test('the hourly window slides', async ({ backend, dot }) => {
 
   backend.clock.advance(HOUR_MS - 30 * 20 * SECOND_MS);
 
-  expect((await backend.ring(dot)).status).toBe(201);
+  expect((await backend.sendRing(dot)).status).toBe(201);
 });
 
 test('deleting an event restores no quota', async ({ backend, owner, dot }) => {
   await owner.sendRequest('DELETE', `/events/${await backend.createEvent(dot)}`);
 
-  expect((await backend.ring(dot)).status).toBe(429);
+  expect((await backend.sendRing(dot)).status).toBe(429);
 });
 
 test('1 of 50 concurrent rings through two backends is accepted', async ({
@@ -72,7 +72,7 @@ test('1 of 50 concurrent rings through two backends is accepted', async ({
   const backends = [backend, await startBackend()];
 
   const responses = await Promise.all(
-    Array.from({ length: 50 }, (_, index) => backends[index % 2].ring(dot)),
+    Array.from({ length: 50 }, (_, index) => backends[index % 2].sendRing(dot)),
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(49).fill(429)]);
@@ -84,7 +84,7 @@ test("concurrent rings at an owner's ten dots are all accepted", async ({
 }) => {
   const dots = await Promise.all(Array.from({ length: 10 }, () => premiumOwner.createDot()));
 
-  await Promise.all(dots.map((dot) => backend.ring(dot)));
+  await Promise.all(dots.map((dot) => backend.sendRing(dot)));
 
   expect(await premiumOwner.listEvents()).toHaveLength(10);
 });
@@ -99,9 +99,9 @@ test("rings that wait for a locked owner do not delay another owner's ring", asy
 
   const response = await store.withOwnerLock(dot.ownerRef, async () => {
     const withOwnerLock = vi.spyOn(store, 'withOwnerLock');
-    blockedRings = Promise.all(Array.from({ length: 20 }, () => backend.ring(dot)));
+    blockedRings = Promise.all(Array.from({ length: 20 }, () => backend.sendRing(dot)));
     await vi.waitUntil(() => withOwnerLock.mock.calls.length === 20, { timeout: 4_000 });
-    return backend.ring(photoDot);
+    return backend.sendRing(photoDot);
   });
   await blockedRings;
 

@@ -19,7 +19,7 @@ describe('an active dot', () => {
   });
 
   test('logs a ring with its note and the server time', async ({ backend, owner, dot }) => {
-    const { status, body } = await backend.ring(dot, { note: 'Parcel' });
+    const { status, body } = await backend.sendRing(dot, { note: 'Parcel' });
 
     const time = backend.clock.now().toISOString();
     expect(status).toBe(201);
@@ -62,13 +62,13 @@ describe('an active dot', () => {
 
 describe('notes', () => {
   test('a multipart note is cleaned', async ({ backend, owner, dot }) => {
-    await backend.ring(dot, createRingForm({ note: ' Päckchen\nfür\0 dich ' }));
+    await backend.sendRing(dot, createRingForm({ note: ' Päckchen\nfür\0 dich ' }));
 
     expect(await owner.listEvents()).toMatchObject([{ note: 'Päckchen für dich' }]);
   });
 
   test('a long note is cut to 280 characters', async ({ backend, owner, dot }) => {
-    await backend.ring(dot, { note: '👍🏽'.repeat(281) });
+    await backend.sendRing(dot, { note: '👍🏽'.repeat(281) });
 
     expect(await owner.listEvents()).toMatchObject([{ note: '👍🏽'.repeat(280) }]);
   });
@@ -76,7 +76,7 @@ describe('notes', () => {
   test('SQL and JSON syntax stays text', async ({ backend, owner, dot }) => {
     const note = `'); drop table events; -- "}] \\u0000 $1`;
 
-    await backend.ring(dot, { note });
+    await backend.sendRing(dot, { note });
 
     expect(await owner.listEvents()).toMatchObject([{ note }]);
   });
@@ -84,7 +84,7 @@ describe('notes', () => {
   test('a dot without notes rings and drops the note', async ({ backend, owner, dot }) => {
     await owner.patchDot(dot, { notesAllowed: false });
 
-    const response = await backend.ring(dot, { note: 'Parcel' });
+    const response = await backend.sendRing(dot, { note: 'Parcel' });
 
     expect(response).toMatchObject({ status: 201, body: { noteAccepted: false } });
     expect(await owner.listEvents()).toMatchObject([{ note: null }]);
@@ -101,7 +101,7 @@ describe('an inactive token', () => {
     ['with NUL', '%00'.repeat(32)],
     ['with a stray percent sign', 'abc%E0%'],
   ])('%s gets not_active', async ([, token], { backend }) => {
-    expect(await backend.ring({ token })).toMatchObject(NOT_ACTIVE);
+    expect(await backend.sendRing({ token })).toMatchObject(NOT_ACTIVE);
   });
 
   test('paused gets not_active', async ({ backend, owner, dot }) => {
@@ -113,14 +113,14 @@ describe('an inactive token', () => {
   test('of a deleted dot gets not_active', async ({ backend, owner, dot }) => {
     await owner.sendRequest('DELETE', `/dots/${dot.dotId}`);
 
-    expect(await backend.ring(dot)).toMatchObject(NOT_ACTIVE);
+    expect(await backend.sendRing(dot)).toMatchObject(NOT_ACTIVE);
   });
 
   test('gets not_active rather than rate_limited', async ({ backend, owner, dot }) => {
-    await backend.ring(dot);
+    await backend.sendRing(dot);
     await owner.sendRequest('POST', `/tokens/${dot.token}/revoke`);
 
-    expect(await backend.ring(dot)).toMatchObject(NOT_ACTIVE);
+    expect(await backend.sendRing(dot)).toMatchObject(NOT_ACTIVE);
   });
 
   test('revoked between the check and the write gets not_active', async ({
@@ -135,7 +135,7 @@ describe('an inactive token', () => {
       return insertIfUnchanged(ring);
     };
 
-    expect(await backend.ring(dot)).toMatchObject(NOT_ACTIVE);
+    expect(await backend.sendRing(dot)).toMatchObject(NOT_ACTIVE);
   });
 });
 
@@ -143,9 +143,9 @@ describe('an idempotency key', () => {
   const HEADERS = { 'idempotency-key': 'first-attempt' };
 
   test('gives a retry the original receipt', async ({ backend, dot }) => {
-    const { body } = await backend.ring(dot, { note: 'Parcel' }, HEADERS);
+    const { body } = await backend.sendRing(dot, { note: 'Parcel' }, HEADERS);
 
-    expect(await backend.ring(dot, { note: 'Parcel' }, HEADERS)).toMatchObject({
+    expect(await backend.sendRing(dot, { note: 'Parcel' }, HEADERS)).toMatchObject({
       status: 201,
       body,
     });
@@ -153,7 +153,7 @@ describe('an idempotency key', () => {
 
   test('gives concurrent retries one event', async ({ backend, owner, dot }) => {
     const responses = await Promise.all(
-      Array.from({ length: 10 }, () => backend.ring(dot, {}, HEADERS)),
+      Array.from({ length: 10 }, () => backend.sendRing(dot, {}, HEADERS)),
     );
 
     const [event, ...otherEvents] = await owner.listEvents();
@@ -162,18 +162,18 @@ describe('an idempotency key', () => {
   });
 
   test('prevents a second push', async ({ backend, dot }) => {
-    await backend.ring(dot, {}, HEADERS);
+    await backend.sendRing(dot, {}, HEADERS);
 
-    await backend.ring(dot, {}, HEADERS);
+    await backend.sendRing(dot, {}, HEADERS);
     await backend.app.close();
 
     expect(backend.pushSender.messages).toHaveLength(1);
   });
 
   test('is scoped to its token', async ({ backend, dot, photoDot }) => {
-    const firstResponse = await backend.ring(dot, {}, HEADERS);
+    const firstResponse = await backend.sendRing(dot, {}, HEADERS);
 
-    const secondResponse = await backend.ring(photoDot, {}, HEADERS);
+    const secondResponse = await backend.sendRing(photoDot, {}, HEADERS);
 
     expect(secondResponse.status).toBe(201);
     expect(secondResponse.body.eventId).not.toBe(firstResponse.body.eventId);

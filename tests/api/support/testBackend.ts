@@ -63,7 +63,7 @@ export async function startTestBackend(store, config = {}) {
     return { status: response.statusCode, headers: response.headers, body };
   }
 
-  function ring(dot, payload = {}, headers = {}) {
+  function sendRing(dot, payload = {}, headers = {}) {
     return sendRequest('POST', `/ring/${dot.token}`, payload, headers);
   }
 
@@ -110,13 +110,13 @@ export async function startTestBackend(store, config = {}) {
     logLines,
     pushSender,
     createOwner,
-    ring,
+    sendRing,
     sendRequest,
 
     /** Rings after the rate limit has passed, and resolves with the event's id. */
     async createEvent(dot, payload = {}) {
       clock.advance(3 * MINUTE_MS);
-      return (await ring(dot, payload)).body.eventId;
+      return (await sendRing(dot, payload)).body.eventId;
     },
     purgeEvents: () => purgeExpiredEvents(dependencies),
     retryPushes: () => createPushOutbox(dependencies).retryDuePushes(),

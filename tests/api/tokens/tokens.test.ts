@@ -118,7 +118,7 @@ describe('updating and revoking', () => {
 
     await owner.patchDot(dot, { active: true });
 
-    expect((await backend.ring(dot)).status).toBe(201);
+    expect((await backend.sendRing(dot)).status).toBe(201);
   });
 
   test('a revoked token cannot be resumed', async ({ owner, dot }) => {
@@ -156,8 +156,8 @@ describe('rotating', () => {
   test('only the new token rings', async ({ backend, premiumOwner, photoDot }) => {
     const rotatedDot = (await premiumOwner.rotateDot(photoDot)).body;
 
-    expect((await backend.ring(photoDot)).status).toBe(404);
-    expect((await backend.ring(rotatedDot)).status).toBe(201);
+    expect((await backend.sendRing(photoDot)).status).toBe(404);
+    expect((await backend.sendRing(rotatedDot)).status).toBe(201);
   });
 
   test('a retry returns the same new token with 200', async ({ premiumOwner, photoDot }) => {
